@@ -1,0 +1,8 @@
+<?xml version="1.0" encoding="utf-8"?>
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+    <gradient
+        android:angle="315"
+        android:startColor="@color/hero_start"
+        android:centerColor="@color/hero_center"
+        android:endColor="@color/hero_end" />
+</shape>
