@@ -1,0 +1,1 @@
+"""Development tools. Production code never imports this package."""

@@ -1,0 +1,1 @@
+"""Qandil's server."""

@@ -1,0 +1,1 @@
+"""Routing, validation and OpenAPI generation shared by all features."""

@@ -1,0 +1,3 @@
+from qandil.api.routing import ApiBlueprint
+
+blueprint = ApiBlueprint("assessments", __name__)

@@ -1,0 +1,1 @@
+"""A student's streaks, totals, wallet and scores."""

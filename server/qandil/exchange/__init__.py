@@ -1,0 +1,1 @@
+"""Exchange of club coins for Skill Coins."""

@@ -1,0 +1,1 @@
+"""Ranks of students, clubs, schools and institutions."""

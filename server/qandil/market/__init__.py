@@ -1,0 +1,1 @@
+"""Club coin rates."""

@@ -1,0 +1,3 @@
+from qandil.jobs import Job
+
+JOBS: list[Job] = []

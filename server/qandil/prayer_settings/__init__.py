@@ -1,0 +1,1 @@
+"""A school's parameters for prayer-time calculation."""

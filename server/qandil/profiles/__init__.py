@@ -1,0 +1,1 @@
+"""Profiles of students and admins."""

@@ -1,0 +1,1 @@
+"""Participation figures of an institution."""

@@ -1,0 +1,3 @@
+from qandil.api.routing import ApiBlueprint
+
+blueprint = ApiBlueprint("progress", __name__)

@@ -1,0 +1,1 @@
+"""An admin's review of a student's logs."""

@@ -1,0 +1,1 @@
+"""Import of students from CSV and XLSX files."""

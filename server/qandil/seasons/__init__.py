@@ -1,0 +1,1 @@
+"""An institution's seasons, one for each Ramadan."""

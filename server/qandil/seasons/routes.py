@@ -1,0 +1,3 @@
+from qandil.api.routing import ApiBlueprint
+
+blueprint = ApiBlueprint("seasons", __name__)

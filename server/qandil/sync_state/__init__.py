@@ -1,0 +1,1 @@
+"""The download that keeps a phone's local database current."""

@@ -1,0 +1,1 @@
+"""A student's balances in one season."""
