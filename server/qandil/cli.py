@@ -8,6 +8,7 @@ from flask import current_app
 from flask.cli import ScriptInfo, pass_script_info, with_appcontext
 
 from qandil.api.openapi import build_openapi_document
+from qandil.institutions import commands as institutions
 from qandil.scheduler import run_scheduler
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -28,4 +29,4 @@ def start_scheduler(script_info: ScriptInfo) -> None:
     run_scheduler(script_info.load_app())
 
 
-COMMANDS = (write_openapi_document, start_scheduler)
+COMMANDS = (write_openapi_document, start_scheduler, *institutions.COMMANDS)

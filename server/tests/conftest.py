@@ -7,12 +7,11 @@ import time_machine
 from flask_migrate import upgrade
 from hypothesis import HealthCheck, settings
 
-from dev.databases import create_database
+from dev.databases import create_database, delete_all_rows
 from dev.environment import build_environment
 from dev.gunicorn_process import run_gunicorn
 from qandil.app import create_app
 from qandil.database import db
-from qandil.models import Club
 from tests import factories
 from tests.api_client import ApiClient
 
@@ -72,9 +71,7 @@ def real_commits(session):
     """Makes commits visible to other connections, and empties the tables afterwards."""
     yield
     session.rollback()
-    for table in reversed(db.metadata.sorted_tables):
-        if table is not Club.__table__:
-            session.execute(table.delete())
+    delete_all_rows()
     session.commit()
 
 
