@@ -44,6 +44,8 @@ def load_config(variables: Mapping[str, str]) -> dict[str, object]:
         **environment.model_dump(),
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(days=60),
+        # Tokens travel only in headers, so they need no CSRF claim.
+        "JWT_COOKIE_CSRF_PROTECT": False,
         # Tolerates clock skew between the host that issues a token and the host that reads it.
         "JWT_DECODE_LEEWAY": 30,
         # Flask-Mail's debug output would contain sign-in codes.

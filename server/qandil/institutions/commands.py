@@ -1,6 +1,7 @@
 """The operator's commands. There is no public sign-up."""
 
 from datetime import UTC, date, datetime
+from typing import TypeVar
 from uuid import UUID
 
 import click
@@ -15,36 +16,44 @@ from qandil.institutions.provisioning import create_institution
 from qandil.models import Institution, Profile, Role
 from qandil.profiles.service import create_admin
 
+ValueT = TypeVar("ValueT")
 
-class ValidatedText(click.ParamType[object]):
+
+class ValidatedText(click.ParamType[ValueT]):
     """An option that is validated by one of the API's field types."""
 
     name = "text"
 
-    def __init__(self, field_type: object) -> None:
-        self.adapter: TypeAdapter[object] = TypeAdapter(field_type)
+    def __init__(self, adapter: TypeAdapter[ValueT]) -> None:
+        self.adapter = adapter
 
     def convert(
         self, value: object, param: click.Parameter | None, ctx: click.Context | None
-    ) -> object:
+    ) -> ValueT:
         try:
             return self.adapter.validate_python(value)
         except ValidationError as error:
             self.fail(error.errors()[0]["msg"], param, ctx)
 
 
+NAME = ValidatedText(TypeAdapter(Name))
+EMAIL = ValidatedText(TypeAdapter(Email))
+TIME_ZONE = ValidatedText(TypeAdapter(TimeZoneName))
+DATE = ValidatedText(TypeAdapter(BoundedDate))
+
+
 @click.command("create-institution")
-@click.option("--name", required=True, type=ValidatedText(Name))
-@click.option("--time-zone", required=True, type=ValidatedText(TimeZoneName), help="IANA name.")
+@click.option("--name", required=True, type=NAME)
+@click.option("--time-zone", required=True, type=TIME_ZONE, help="IANA name.")
 @click.option(
     "--start-date",
     required=True,
-    type=ValidatedText(BoundedDate),
+    type=DATE,
     help="Day 1 of Ramadan, as YYYY-MM-DD.",
 )
-@click.option("--school-name", required=True, type=ValidatedText(Name))
-@click.option("--admin-name", required=True, type=ValidatedText(Name))
-@click.option("--admin-email", required=True, type=ValidatedText(Email))
+@click.option("--school-name", required=True, type=NAME)
+@click.option("--admin-name", required=True, type=NAME)
+@click.option("--admin-email", required=True, type=EMAIL)
 @with_appcontext
 def add_institution(
     name: str, time_zone: str, start_date: date, school_name: str, admin_name: str, admin_email: str
@@ -62,8 +71,8 @@ def add_institution(
 
 @click.command("create-admin")
 @click.option("--institution-id", required=True, type=click.UUID, help="See list-institutions.")
-@click.option("--name", required=True, type=ValidatedText(Name))
-@click.option("--email", required=True, type=ValidatedText(Email))
+@click.option("--name", required=True, type=NAME)
+@click.option("--email", required=True, type=EMAIL)
 @with_appcontext
 def add_admin(institution_id: UUID, name: str, email: str) -> None:
     """Add an admin to an institution."""
@@ -74,7 +83,7 @@ def add_admin(institution_id: UUID, name: str, email: str) -> None:
 
 
 @click.command("deactivate-admin")
-@click.option("--email", required=True, type=ValidatedText(Email))
+@click.option("--email", required=True, type=EMAIL)
 @click.option("--undo", is_flag=True, help="Reactivate the admin.")
 @with_appcontext
 def deactivate_admin(email: str, undo: bool) -> None:
