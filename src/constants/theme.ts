@@ -15,6 +15,7 @@ const lightColors = {
   page: '#f4f4f5',
   inset: '#f4f4f5',
   card: '#ffffff',
+  cardBorder: '#efeff1',
   raised: '#ffffff',
   divider: '#e4e4e8',
   outline: '#c9cad0',
@@ -40,6 +41,7 @@ const darkColors: SchemeColors = {
   page: '#16181b',
   inset: '#1b1d21',
   card: '#232529',
+  cardBorder: '#2e3137',
   raised: '#2e3137',
   divider: '#35383f',
   outline: '#50535b',
@@ -77,3 +79,13 @@ export const discColors = {
 export const PAGE_GUTTER = 20;
 export const TAB_BAR_HEIGHT = 66;
 export const TAB_BAR_INSET = 18;
+
+export const shadows = {
+  card: {boxShadow: '0 2px 12px rgba(22, 24, 27, 0.04)'},
+  floating: {boxShadow: '0 8px 24px rgba(22, 24, 27, 0.16)'},
+} as const;
+
+export const layoutDirections = {
+  ltr: {direction: 'ltr'},
+  rtl: {direction: 'rtl'},
+} as const;

@@ -11,6 +11,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The test renderer has no native view tags, and the sheet warns about each missing one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
 
