@@ -1,0 +1,7 @@
+import type {Handlers} from '../types';
+
+export function createAssessmentsState() {
+  return {};
+}
+
+export const assessmentsHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type {Handlers} from '../types';
+
+export function createProgressState() {
+  return {};
+}
+
+export const progressHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type {Handlers} from '../types';
+
+export function createSeasonsState() {
+  return {};
+}
+
+export const seasonsHandlers: Handlers = {};

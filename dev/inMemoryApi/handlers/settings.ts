@@ -1,0 +1,7 @@
+import type {Handlers} from '../types';
+
+export function createSettingsState() {
+  return {};
+}
+
+export const settingsHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type {Handlers} from '../types';
+
+export function createSyncState() {
+  return {};
+}
+
+export const syncHandlers: Handlers = {};

@@ -1,0 +1,25 @@
+import {useState} from 'react';
+import {Pressable} from 'react-native';
+import {OptionSheet} from '../../../components/OptionSheet';
+import {Tag} from '../../../components/Tag';
+import {Global} from '../../../constants/icons';
+import {useLanguageSelect} from '../../../hooks/useLanguageSelect';
+
+export function LanguageButton() {
+  const languageSelect = useLanguageSelect();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={languageSelect.title}
+        onPress={() => setIsOpen(true)}
+        className="min-h-11 justify-center active:opacity-60">
+        <Tag tone="hero" icon={Global} label={languageSelect.title} />
+      </Pressable>
+      {isOpen && (
+        <OptionSheet {...languageSelect} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
