@@ -12,6 +12,8 @@ from dev.environment import build_environment
 from dev.gunicorn_process import run_gunicorn
 from qandil.app import create_app
 from qandil.database import db
+from qandil.leaderboard.service import standings_cache
+from qandil.market.overview import market_rates_cache
 from tests import factories
 from tests.api_client import ApiClient
 
@@ -64,6 +66,12 @@ def session(request, app, clock):
             stack.enter_context(pytest.MonkeyPatch.context()).setitem(db.engines, None, connection)
             stack.callback(db.session.remove)
         yield db.session
+
+
+@pytest.fixture(autouse=True)
+def clear_snapshot_caches():
+    standings_cache.clear()
+    market_rates_cache.clear()
 
 
 @pytest.fixture

@@ -1,0 +1,98 @@
+"""The sockets of one worker, and the board updates that they receive.
+
+Each worker reads changes from PostgreSQL, so workers need no message queue between them.
+"""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from flask_socketio import SocketIO, disconnect
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from qandil.auth.callers import Caller, StudentCaller
+from qandil.database import db
+from qandil.leaderboard.schemas import BoardQuery, BoardRow, BoardSchema, BoardUpdateSchema
+from qandil.leaderboard.service import get_board
+from qandil.models import Profile
+
+PUBLISH_INTERVAL = timedelta(seconds=1)
+
+SELECT_ACCESS_KEYS = select(Profile.id, Profile.token_version, Profile.school_id).where(
+    Profile.id == any_(bindparam("profile_ids", type_=ARRAY(Uuid))), Profile.active
+)
+
+
+@dataclass
+class Subscription:
+    query: BoardQuery
+    sent_board: BoardSchema
+
+
+@dataclass
+class Connection:
+    caller: Caller
+    token_expires_at: datetime
+    subscription: Subscription | None = None
+
+    @property
+    def access_key(self) -> tuple[UUID, int, UUID | None]:
+        """The profile's values that this connection's access depends on."""
+        school_id = self.caller.school_id if isinstance(self.caller, StudentCaller) else None
+        return self.caller.id, self.caller.token_version, school_id
+
+
+class LiveFeed:
+    def __init__(self, socketio: SocketIO) -> None:
+        self._socketio = socketio
+        self.connections: dict[str, Connection] = {}
+
+    def subscribe(self, socket_id: str, query: BoardQuery, now: datetime) -> None:
+        """Send the whole board, and replace the socket's subscription."""
+        connection = self.connections[socket_id]
+        # Requests that wait for a snapshot hold pooled connections, so its builder needs one first.
+        db.session.connection()
+        board = get_board(connection.caller, query, now, PUBLISH_INTERVAL)
+        connection.subscription = Subscription(query, board)
+        self._send_update(socket_id, query, board, sent_rows=[])
+
+    def publish_changes(self, now: datetime) -> None:
+        if not self.connections:
+            return
+        self._disconnect_revoked(now)
+        for socket_id, connection in list(self.connections.items()):
+            if (subscription := connection.subscription) is None:
+                continue
+            board = get_board(connection.caller, subscription.query, now, PUBLISH_INTERVAL)
+            # The socket may have subscribed again while the snapshot was loading.
+            if connection.subscription is subscription and board != subscription.sent_board:
+                sent_rows, subscription.sent_board = subscription.sent_board.rows, board
+                self._send_update(socket_id, subscription.query, board, sent_rows)
+            self._socketio.sleep(0)
+
+    def _disconnect_revoked(self, now: datetime) -> None:
+        connections = list(self.connections.items())
+        profile_ids = [connection.caller.id for _, connection in connections]
+        rows = db.session.execute(SELECT_ACCESS_KEYS, {"profile_ids": profile_ids})
+        access_keys = {tuple(row) for row in rows}
+        for socket_id, connection in connections:
+            if connection.access_key not in access_keys or now >= connection.token_expires_at:
+                disconnect(socket_id, namespace="/")
+
+    def _send_update(
+        self, socket_id: str, query: BoardQuery, board: BoardSchema, sent_rows: list[BoardRow]
+    ) -> None:
+        update = BoardUpdateSchema(
+            segment=query.segment,
+            scope=query.scope,
+            row_count=len(board.rows),
+            changed_rows=[
+                row
+                for row in board.rows
+                if row.index >= len(sent_rows) or row != sent_rows[row.index]
+            ],
+            own_row=board.own_row,
+            next_rank=board.next_rank,
+        )
+        self._socketio.emit("board", update.model_dump(mode="json"), to=socket_id)
