@@ -1,8 +1,13 @@
 from datetime import date
+from typing import Annotated
 
 from pydantic import Field
 
+from qandil.api.fields import constrain_text
 from qandil.api.schemas import Schema
+
+Label = Annotated[str, constrain_text(40)]
+Coins = Annotated[int, Field(ge=1, le=100)]
 
 
 class CoinValueSchema(Schema):
@@ -22,3 +27,17 @@ class ActivityTypeSchema(Schema):
     coin_values: list[CoinValueSchema] = Field(
         description="In date order. A log earns the last value effective on its activityDate."
     )
+
+
+class NewActivityTypeSchema(Schema):
+    label: Label
+    coins: Coins
+    max_per_day: int = Field(default=1, ge=1, le=10)
+
+
+class ActivityTypeChangesSchema(Schema):
+    """An omitted or null field is unchanged. A default type accepts only `coins`."""
+
+    label: Label | None = None
+    coins: Coins | None = None
+    is_retired: bool | None = None
