@@ -4,7 +4,7 @@ Unlike an offset, a cursor neither skips nor repeats a row when earlier rows are
 """
 
 from collections.abc import Sequence
-from typing import Annotated, Generic, Protocol, Self, TypeVar
+from typing import Annotated, Generic, Protocol, Self, TypeVarTuple
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
@@ -13,7 +13,7 @@ from sqlalchemy import Select, tuple_
 from qandil.api.schemas import ItemList, ItemT, Schema
 from qandil.models import Profile
 
-RowT = TypeVar("RowT", bound=tuple[object, ...])
+ColumnTypes = TypeVarTuple("ColumnTypes")
 # "<id>:<display name>" of the last row of the previous page.
 Cursor = Annotated[
     str,
@@ -46,7 +46,7 @@ class CursorPage(ItemList[ItemT], Generic[ItemT]):
         return cls.model_validate({"items": items, "next_cursor": next_cursor, **fields})
 
 
-def limit_to_page(statement: Select[RowT], query: CursorQuery) -> Select[RowT]:
+def limit_to_page(statement: Select[*ColumnTypes], query: CursorQuery) -> Select[*ColumnTypes]:
     """Restrict a select over `Profile` to one page, plus one row that reveals a next page."""
     sort_key = (Profile.display_name, Profile.id)
     if query.cursor is not None:
