@@ -8,7 +8,7 @@ export const fixedColors = {
   heroStart: '#241d52',
   heroMiddle: '#414183',
   heroEnd: '#6464cf',
-  heroMuted: '#ebebff',
+  heroMuted: '#f4f4ff',
 } as const;
 
 const lightColors = {
