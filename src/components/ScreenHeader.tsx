@@ -67,7 +67,7 @@ export function ScreenHeader({
           {details}
         </View>
         {actions && (
-          <View className="max-w-[50%] flex-row items-center gap-2">
+          <View className="max-w-[55%] flex-row items-center gap-2">
             {actions}
           </View>
         )}
