@@ -1,4 +1,6 @@
-import {addMinutes, min, parseISO} from 'date-fns';
+import {addMinutes} from 'date-fns/addMinutes';
+import {min} from 'date-fns/min';
+import {parseISO} from 'date-fns/parseISO';
 
 const UNDO_WINDOW_MINUTES = 10;
 const TIME_OF_DAY_PATTERN = /T[\d:.]+/;

@@ -1,5 +1,40 @@
 import {Screen} from '../../components/Screen';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {getSeasonPhase} from '../../domain/season';
+import {useToday} from '../../hooks/useToday';
+import {selectSeason, useStudentStore} from '../../store/studentStore';
+import {requestSync} from '../../sync/studentSync';
+import {ActivitySection} from './components/ActivitySection';
+import {EidSummary} from './components/EidSummary';
+import {FirstSyncState} from './components/FirstSyncState';
+import {SyncBanner} from './components/SyncBanner';
+import {TodayDashboard} from './components/TodayDashboard';
+import {TodayHeader} from './components/TodayHeader';
+import {WrongClockBanner} from './components/WrongClockBanner';
 
 export function TodayScreen() {
-  return <Screen />;
+  const season = useStudentStore(selectSeason);
+  const today = useToday();
+  const phase = season && getSeasonPhase(season, today);
+  return (
+    <Screen>
+      <TodayHeader
+        today={today}
+        showsStreak={phase === 'during' || phase === 'after'}
+      />
+      {season && <SyncBanner />}
+      <ScreenScrollView onRefresh={requestSync}>
+        {season ? (
+          <>
+            <WrongClockBanner />
+            <TodayDashboard season={season} today={today} />
+            {phase === 'after' && <EidSummary season={season} today={today} />}
+            <ActivitySection season={season} today={today} />
+          </>
+        ) : (
+          <FirstSyncState />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

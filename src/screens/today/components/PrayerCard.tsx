@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+
+import {Card} from '../../../components/Card';
+import type {ChecklistItemProps, PrayerType} from '../types';
+import {ItemNotices} from './ItemNotices';
+import {PrayerItem} from './PrayerItem';
+
+type PrayerCardProps = Omit<ChecklistItemProps, 'activityType'> & {
+  prayerTypes: PrayerType[];
+};
+
+export function PrayerCard({prayerTypes, ...itemProps}: PrayerCardProps) {
+  return (
+    <Card>
+      <View className="-mx-2.5 flex-row flex-wrap gap-y-3">
+        {prayerTypes.map(prayerType => (
+          <PrayerItem
+            key={prayerType.code}
+            activityType={prayerType}
+            time={undefined}
+            isNext={false}
+            {...itemProps}
+          />
+        ))}
+      </View>
+      {prayerTypes.map(prayerType => (
+        <ItemNotices
+          key={prayerType.code}
+          activityType={prayerType}
+          date={itemProps.date}
+          showsName
+          className="pt-3"
+        />
+      ))}
+    </Card>
+  );
+}
