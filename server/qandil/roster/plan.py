@@ -1,5 +1,7 @@
 """Comparison of a roster with the enrolled students. No I/O."""
 
+from collections import Counter
+
 from qandil.roster import rules
 from qandil.roster.reader import Roster, RosterEntry
 from qandil.roster.rules import EnrolledStudent, ImportContext, SkippedRowError
@@ -12,6 +14,7 @@ from qandil.roster.schemas import (
     UpdatedRowSchema,
 )
 from qandil.roster.text import build_match_key
+from qandil.students.service import MAX_STUDENTS_PER_EMAIL
 
 NAME_SAMPLE_SIZE = 3
 MAX_QUOTED_LENGTH = 100
@@ -23,6 +26,7 @@ def plan_import(roster: Roster, context: ImportContext) -> ImportReportSchema:
     """Sort the rows of `roster` into created, updated, unchanged and skipped."""
     student_by_key = {_build_student_key(s.email, s.display_name): s for s in context.students}
     name_by_email = {student.email: student.display_name for student in context.students}
+    profile_counts = Counter(context.profile_count_by_email)
     row_number_by_key: dict[StudentKey, int] = {}
     created_rows, updated_rows, row_errors = [], [], []
 
@@ -35,6 +39,8 @@ def plan_import(roster: Roster, context: ImportContext) -> ImportReportSchema:
             if key in row_number_by_key:
                 raise SkippedRowError(SkipCause.DUPLICATE_ROW, str(row_number_by_key[key]))
             student = student_by_key.get(key)
+            if student is None and profile_counts[email] >= MAX_STUDENTS_PER_EMAIL:
+                raise SkippedRowError(SkipCause.TOO_MANY_SIBLINGS, email)
             stored_placement = student.placement if student else None
             placement = rules.resolve_placement(entry, stored_placement, context)
         except SkippedRowError as error:
@@ -43,6 +49,7 @@ def plan_import(roster: Roster, context: ImportContext) -> ImportReportSchema:
 
         row_number_by_key[key] = entry.row_number
         if student is None:
+            profile_counts[email] += 1
             created_rows.append(
                 CreatedRowSchema(
                     sheet_name=entry.sheet_name,
@@ -96,7 +103,7 @@ def _build_updated_row(
         student_id=student.id,
         previous_placement=student.placement,
         placement=placement,
-        converted_club_coins=max(student.club_coins, 0) if is_club_change else 0,
+        converted_club_coins=student.convertible_coins if is_club_change else 0,
     )
 
 

@@ -65,7 +65,8 @@ def _read_entry(row: Row, mapping: ColumnMappingSchema, sheet_name: str | None) 
         row_number=row.number,
         name=_join_cells(row, mapping.name, mapping.middle_name, mapping.last_name),
         email=row.get_cell(mapping.email),
-        class_name=_join_cells(row, mapping.class_name, mapping.section),
+        # Some exporters write the class 9 as 9.0.
+        class_name=_join_cells(row, mapping.class_name, mapping.section).removesuffix(".0"),
         school=row.get_cell(mapping.school),
         club=row.get_cell(mapping.club),
         role=row.get_cell(mapping.role),

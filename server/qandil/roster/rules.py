@@ -36,15 +36,18 @@ class EnrolledStudent:
     email: str
     active: bool
     placement: PlacementSchema
-    club_coins: int
+    # The balance that a club change would convert.
+    convertible_coins: int
 
 
 @dataclass(frozen=True)
 class ImportContext:
-    """The stored data that rows are compared with. Mappings are keyed by `build_match_key`."""
+    """The stored data that rows are compared with. A key is a result of `build_match_key`."""
 
     students: Sequence[EnrolledStudent]
+    # These two cover all institutions.
     admin_emails: Collection[str]
+    profile_count_by_email: Mapping[str, int]
     school_id_by_key: Mapping[str, UUID]
     club_id_by_key: Mapping[str, int]
     default_school_id: UUID | None

@@ -62,6 +62,7 @@ class SkipCause(StrEnum):
     MISSING_SCHOOL = auto()
     NAME_TOO_LONG = auto()
     NOT_A_STUDENT = auto()
+    TOO_MANY_SIBLINGS = auto()
     UNKNOWN_CLUB = auto()
     UNKNOWN_SCHOOL = auto()
     UNREADABLE_NAME = auto()

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import func, insert, select, update
 
 from qandil.club_names import CLUB_NAMES
 from qandil.database import db
 from qandil.exchange.service import convert_for_club_changes
-from qandil.models import Club, Profile, Role, School, Season, Wallet
+from qandil.institutions.service import are_results_final
+from qandil.models import Club, Institution, Profile, Role, School, Season, Wallet
 from qandil.ownership import get_owned
 from qandil.roster.plan import plan_import
 from qandil.roster.reader import Roster
@@ -34,10 +35,16 @@ def import_roster(
     if options.school_id:
         get_owned(School, options.school_id, institution_id)
     season = get_current_season(institution_id)
-    report = plan_import(roster, _load_context(season, options))
-    if not options.dry_run:
-        _create_students(season, report.created_rows, now)
-        _update_students(season, report.updated_rows, now)
+    # A club change leaves the wallets of a final season as they are.
+    is_final = are_results_final(db.session.get_one(Institution, institution_id), now)
+    report = plan_import(roster, _load_context(season, roster, options, is_final))
+    if options.dry_run:
+        return report
+
+    _create_students(season, report.created_rows, now)
+    _update_students(report.updated_rows)
+    if not is_final:
+        _convert_balances(season, report.updated_rows, now)
     return report
 
 
@@ -46,11 +53,19 @@ def list_schools(institution_id: UUID) -> Sequence[School]:
     return db.session.scalars(statement).all()
 
 
-def _load_context(season: Season, options: RosterImportSchema) -> ImportContext:
+def _load_context(
+    season: Season, roster: Roster, options: RosterImportSchema, is_final: bool
+) -> ImportContext:
     schools = list_schools(season.institution_id)
+    profile_counts = db.session.execute(
+        select(Profile.email, func.count())
+        .where(Profile.email.in_({entry.email.lower() for entry in roster.entries}))
+        .group_by(Profile.email)
+    )
     return ImportContext(
-        students=_list_enrolled_students(season),
+        students=_list_enrolled_students(season, is_final),
         admin_emails=set(db.session.scalars(select(Profile.email).filter_by(role=Role.ADMIN))),
+        profile_count_by_email=dict(profile_counts.all()),
         school_id_by_key={build_match_key(school.name): school.id for school in schools},
         club_id_by_key={
             build_match_key(spelling): club.id
@@ -62,7 +77,7 @@ def _load_context(season: Season, options: RosterImportSchema) -> ImportContext:
     )
 
 
-def _list_enrolled_students(season: Season) -> list[EnrolledStudent]:
+def _list_enrolled_students(season: Season, is_final: bool) -> list[EnrolledStudent]:
     rows = db.session.execute(
         select(Profile.id, Profile.display_name, Profile.email, Profile.active)
         .add_columns(Profile.school_id, Profile.club_id, Profile.class_name, Wallet.club_coins)
@@ -78,7 +93,7 @@ def _list_enrolled_students(season: Season) -> list[EnrolledStudent]:
             placement=PlacementSchema(
                 school_id=row.school_id, club_id=row.club_id, class_name=row.class_name
             ),
-            club_coins=row.club_coins,
+            convertible_coins=0 if is_final else max(row.club_coins, 0),
         )
         for row in rows
     ]
@@ -108,12 +123,12 @@ def _create_students(season: Season, rows: list[CreatedRowSchema], now: datetime
     db.session.execute(insert(Wallet), wallets)
 
 
-def _update_students(season: Season, rows: list[UpdatedRowSchema], now: datetime) -> None:
-    if not rows:
-        return
-    db.session.execute(
-        update(Profile), [{"id": row.student_id, **dict(row.placement)} for row in rows]
-    )
+def _update_students(rows: list[UpdatedRowSchema]) -> None:
+    if changes := [{"id": row.student_id, **dict(row.placement)} for row in rows]:
+        db.session.execute(update(Profile), changes)
+
+
+def _convert_balances(season: Season, rows: list[UpdatedRowSchema], now: datetime) -> None:
     club_id_by_student_id = {
         row.student_id: row.placement.club_id
         for row in rows

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from qandil.database import db
 from qandil.models import Profile, Role
+from qandil.students.service import MAX_STUDENTS_PER_EMAIL
 from tests import factories
 from tests.concurrency import run_concurrently
 from tests.queries import record_queries
@@ -151,6 +152,20 @@ def test_a_club_change_converts_the_balance(import_rows, aisha):
 
     wallet = factories.get_wallet(aisha)
     assert (wallet.club_id, wallet.club_coins, wallet.skill_coins) == (5, 0, 10)
+
+
+def test_a_club_change_leaves_a_final_wallet_unchanged(import_rows, aisha, clock):
+    clock.move_to("2027-04-01")
+
+    [row] = import_rows(f"{AISHA},,,HIFZ")["updatedRows"]
+
+    assert (row["convertedClubCoins"], factories.get_wallet(aisha).club_coins) == (0, 100)
+
+
+def test_a_student_past_the_limit_for_one_address_is_skipped(import_rows, aisha):
+    report = import_rows(*(f"Child {i},aisha@example.org" for i in range(MAX_STUDENTS_PER_EMAIL)))
+
+    assert [error["code"] for error in report["rowErrors"]] == ["too_many_siblings"]
 
 
 def test_a_password_column_is_ignored(import_rows):
