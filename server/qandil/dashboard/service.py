@@ -38,14 +38,16 @@ SELECT_SCORES = (
 
 
 def list_student_scores(student_id: UUID, season_id: UUID) -> list[StudentScoreSchema]:
-    rows = db.session.execute(SELECT_SCORES, {"student_id": student_id, "season_id": season_id})
+    rows = db.session.connection().execute(
+        SELECT_SCORES, {"student_id": student_id, "season_id": season_id}
+    )
     return [StudentScoreSchema.model_validate(row) for row in rows]
 
 
 def get_dashboard(student_id: UUID, season: CurrentSeason | Season, today: date) -> DashboardSchema:
     """Raises NotFoundError if the student has no wallet in `season`."""
     wallet = get_wallet(student_id, season.id)
-    log_counts = db.session.execute(
+    log_counts = db.session.connection().execute(
         SELECT_LOG_COUNTS, {"student_id": student_id, "season_id": season.id}
     )
     streak = calculate_streak(season, dict(log_counts.all()), today)

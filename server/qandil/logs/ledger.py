@@ -17,7 +17,7 @@ MIN_SEASON_GAP = timedelta(days=300)
 
 @dataclass
 class Ledger:
-    """`logs` holds the stored logs with an uploaded id and the counted logs of the same dates."""
+    """`logs` holds the stored logs that the uploads affect, by id."""
 
     student: StudentCaller
     wallet: Wallet

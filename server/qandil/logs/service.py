@@ -2,18 +2,17 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
-
 from qandil.activity_types.catalog import get_catalog
 from qandil.auth.callers import AdminCaller, StudentCaller
 from qandil.database import db
 from qandil.errors import ConflictError, NotFoundError
 from qandil.logs.ledger import Ledger, revoke_award
 from qandil.logs.schemas import LogUpload, SyncLogsResponse
+from qandil.logs.storage import list_affected_logs, save_wallet_and_logs
 from qandil.models import ActivityLog, RejectReason
 from qandil.ramadan import get_local_date, is_season_final
 from qandil.wallets.schemas import WalletSchema
-from qandil.wallets.service import lock_wallet
+from qandil.wallets.service import get_wallet, lock_wallet
 
 
 def sync_logs(
@@ -21,23 +20,14 @@ def sync_logs(
 ) -> SyncLogsResponse:
     """Store new logs and undos in order. A known id gets its stored result."""
     catalog = get_catalog(student.institution_id, student.catalog_revision)
-    wallet = lock_wallet(student.id, student.season.id)
-    stored_logs = db.session.scalars(
-        select(ActivityLog).where(
-            or_(
-                ActivityLog.id.in_([upload.id for upload in uploads]),
-                and_(
-                    ActivityLog.season_id == student.season.id,
-                    ActivityLog.activity_date.in_({upload.activity_date for upload in uploads}),
-                    ActivityLog.student_id == student.id,
-                    ActivityLog.is_counted,
-                ),
-            )
-        )
-    )
+    wallet = get_wallet(student.id, student.season.id, for_update=True)
+    wallet.revision += 1
+    stored_logs = list_affected_logs(wallet, uploads)
+
     ledger = Ledger(student, wallet, catalog, {log.id: log for log in stored_logs}, now)
     results = [ledger.apply_upload(upload) for upload in uploads]
-    db.session.add_all(ledger.new_logs)
+
+    save_wallet_and_logs(wallet, ledger.new_logs)
     return SyncLogsResponse(logs=results, wallet=WalletSchema.model_validate(wallet))
 
 
