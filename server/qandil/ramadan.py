@@ -46,5 +46,10 @@ def is_season_final(season: SeasonDates, today: date) -> bool:
     return today > get_last_date(season) + LATE_LOG_PERIOD
 
 
+def is_in_previous_ramadan(season: SeasonDates, calendar_date: date) -> bool:
+    """A Hijri year has about 354 days. The bounds allow for moon sighting in both years."""
+    return 320 <= (season.start_date - calendar_date).days <= 360
+
+
 def get_hijri_year(start_date: date) -> int:
     return Gregorian.fromdate(start_date).to_hijri().year

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from qandil.database import db
 from qandil.institutions import provisioning
-from qandil.models import ActivityLog, Assessment, AssessmentScore, School, Wallet
+from qandil.models import ActivityLog, Assessment, AssessmentScore, School, Season, Wallet
 from qandil.profiles import service as profiles
 from qandil.ramadan import get_local_date
 from qandil.seasons.current import get_current_season
@@ -130,3 +130,17 @@ def create_score(assessment, student, score):
     return save_row(
         AssessmentScore(assessment_id=assessment.id, student_id=student.id, score=score)
     )
+
+
+def start_next_season(student):
+    """Add the following season, with an empty wallet for `student` only."""
+    current_season = get_current_season(student.institution_id)
+    season = save_row(
+        Season(
+            institution_id=student.institution_id,
+            hijri_year=current_season.hijri_year + 1,
+            start_date=current_season.start_date + timedelta(days=354),
+        )
+    )
+    save_row(Wallet(student_id=student.id, season_id=season.id, club_id=student.club_id))
+    return season

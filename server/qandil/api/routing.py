@@ -38,6 +38,9 @@ class Operation:
         """Run the view in one transaction. `arguments` starts with the path parameters."""
         if self.max_body_bytes:
             request.max_content_length = self.max_body_bytes
+        if "body" in self.input_types:
+            # Buffered before the first query, so that a slow client holds no database connection.
+            request.get_data()
         if self.caller_type:
             arguments["caller"] = authorize_request(self.caller_type)
         for location, schema in self.input_types.items():

@@ -73,8 +73,9 @@ def verify_password(email: str, password: str, now: datetime) -> Profile:
     profiles = list_enrolled_profiles(email)
     rate_limits.record_attempt(rate_limits.PASSWORD_FAILURE_LIMIT, email, now)
     db.session.commit()
-    profile = next((item for item in profiles if is_password_correct(item, password)), None)
-    if profile is None:
+    matches = [profile for profile in profiles if is_password_correct(profile, password)]
+    # Two can match after an admin gave one address to students who had the same password.
+    if len(matches) != 1:
         raise ApiError(401, "invalid_password", "The password is incorrect or not set.")
     rate_limits.revert_attempt(rate_limits.PASSWORD_FAILURE_LIMIT, email)
-    return profile
+    return matches[0]

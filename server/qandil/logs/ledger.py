@@ -9,10 +9,7 @@ from qandil.auth.callers import StudentCaller
 from qandil.logs import rules
 from qandil.logs.schemas import LogResult, LogUpload, UndoRejectReason
 from qandil.models import ActivityLog, RejectReason, Wallet
-from qandil.ramadan import get_local_date, get_ramadan_day, is_season_final
-
-# Seasons start about 354 days apart, so a date this long before one belongs to an earlier one.
-MIN_SEASON_GAP = timedelta(days=300)
+from qandil.ramadan import get_local_date, get_ramadan_day, is_in_previous_ramadan, is_season_final
 
 
 @dataclass
@@ -56,7 +53,7 @@ class Ledger:
 
     def calculate_award(self, upload: LogUpload) -> rules.Award:
         season, activity_date = self.student.season, upload.activity_date
-        if self.is_season_final or activity_date < season.start_date - MIN_SEASON_GAP:
+        if self.is_season_final or is_in_previous_ramadan(season, activity_date):
             return rules.Award(reject_reason=RejectReason.SEASON_CLOSED)
         if get_ramadan_day(season, activity_date) is None or not rules.is_date_loggable(
             activity_date, upload.client_time, self.student.time_zone, self.now
