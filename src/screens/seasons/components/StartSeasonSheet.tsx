@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Chip} from '../../../components/Chip';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {IconDisc} from '../../../components/IconDisc';
+import {Archive, Coin, People} from '../../../constants/icons';
+import {useStartNextSeason} from '../../../hooks/useSeasons';
+import {formatDate} from '../../../i18n/dates';
+import type {Schemas} from '../../../services/apiTypes';
+import {notifySuccess} from '../../../services/toast';
+
+const effects = [
+  {key: 'students', icon: People},
+  {key: 'wallets', icon: Coin},
+  {key: 'results', icon: Archive},
+] as const;
+
+type StartSeasonSheetProps = {
+  nextSeason: Schemas['NextSeason'];
+  onClose: () => void;
+};
+
+export function StartSeasonSheet({nextSeason, onClose}: StartSeasonSheetProps) {
+  const {t} = useTranslation();
+  const startNextSeason = useStartNextSeason();
+  const [startDate, setStartDate] = useState(nextSeason.expectedStartDate);
+
+  function confirmStart() {
+    startNextSeason.mutate(startDate, {
+      onSuccess: ({hijriYear}) => {
+        notifySuccess(t('seasons.started', {year: hijriYear}));
+        onClose();
+      },
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('seasons.startTitle', {year: nextSeason.hijriYear})}
+      message={t('seasons.startMessage')}
+      confirmLabel={t('seasons.confirmStart')}
+      isLoading={startNextSeason.isPending}
+      error={startNextSeason.error}
+      onConfirm={confirmStart}
+      onClose={onClose}>
+      {effects.map(({key, icon}) => (
+        <View key={key} className="flex-row items-center gap-3">
+          <IconDisc icon={icon} size={36} />
+          <AppText className="flex-1">{t(`seasons.effects.${key}`)}</AppText>
+        </View>
+      ))}
+      <View className="mt-1 gap-1">
+        <AppText variant="label">
+          {t('seasons.firstDay', {date: formatDate(startDate, 'fullDate')})}
+        </AppText>
+        <View className="flex-row flex-wrap gap-x-2">
+          {nextSeason.startDates.map(date => (
+            <Chip
+              key={date}
+              label={formatDate(date, 'dayMonth')}
+              isSelected={date === startDate}
+              onPress={() => setStartDate(date)}
+            />
+          ))}
+        </View>
+        <AppText variant="caption" color="muted">
+          {t('seasons.firstDayHint')}
+        </AppText>
+      </View>
+    </ConfirmSheet>
+  );
+}
