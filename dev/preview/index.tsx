@@ -8,6 +8,7 @@ import {createSqlJsDatabase} from '../fakes/createSqlJsDatabase';
 import {FakePushService} from '../fakes/FakePushService';
 import {TypedDateTimePicker} from '../fakes/TypedDateTimePicker';
 import {browserFileService} from './browserFileService';
+import {emulateFontScale} from './emulateFontScale';
 
 const DATABASE_STORAGE_KEY = 'qandil.preview.database';
 
@@ -22,6 +23,8 @@ function openPreviewDatabase() {
 }
 
 async function startPreview() {
+  emulateFontScale();
+
   // The sheet's input calls this function, which react-native-web lacks.
   Object.assign(TextInput.State, {currentlyFocusedInput: () => null});
 
