@@ -15,13 +15,16 @@ export interface QuranProgress {
   requiredPagesPerDay: number | null;
 }
 
+export function countQuranPages(logs: CountedLog[]): number {
+  return sumLogs(logs.filter(log => log.typeCode === 'quran')).quantity;
+}
+
 export function calculateQuranProgress(
   season: SeasonDates,
   logs: CountedLog[],
   today: LocalDate,
 ): QuranProgress {
-  const quranLogs = logs.filter(log => log.typeCode === 'quran');
-  const pagesRead = sumLogs(quranLogs).quantity;
+  const pagesRead = countQuranPages(logs);
   const remainingPages = QURAN_PAGE_COUNT - pagesRead;
   const remainingDates = listSeasonDates(season).filter(date => date >= today);
   return {
