@@ -1,4 +1,4 @@
-import {differenceInMinutes} from 'date-fns';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {addCalendarDays, toLocalDate} from './localDate';
 import {calculatePrayerTimes, type PrayerSettings} from './prayerTimes';
 import {getRamadanDay, type SeasonDates} from './season';

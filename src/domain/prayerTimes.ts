@@ -5,7 +5,7 @@ import {
   Madhab,
   PrayerTimes as AdhanPrayerTimes,
 } from 'adhan';
-import {parseISO} from 'date-fns';
+import {parseISO} from 'date-fns/parseISO';
 import type {LocalDate} from './localDate';
 import {getRamadanDay, type SeasonDates} from './season';
 

@@ -1,4 +1,5 @@
-import {differenceInMinutes, subSeconds} from 'date-fns';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {subSeconds} from 'date-fns/subSeconds';
 import {calculateFastCountdown} from '../../src/domain/fastCountdown';
 import {calculatePrayerTimes} from '../../src/domain/prayerTimes';
 import {buildPrayerSettings, RAMADAN_2027} from '../support/prayerFixtures';

@@ -1,4 +1,5 @@
-import {differenceInMinutes, subMinutes} from 'date-fns';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {subMinutes} from 'date-fns/subMinutes';
 import {
   calculatePrayerTimes,
   getNextPrayer,

@@ -1,5 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppearanceRow} from '../../components/AppearanceRow';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {LanguageRow} from '../../components/LanguageRow';
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Lock, ShieldTick} from '../../constants/icons';
+import {useSession} from '../../hooks/useSession';
+import {requestSync} from '../../sync/studentSync';
+import {ProfileHeader} from './components/ProfileHeader';
+import {RecordRows} from './components/RecordRows';
+import {ReminderRows} from './components/ReminderRows';
+import {SignOutRow} from './components/SignOutRow';
 
 export function MeScreen() {
-  return <Screen />;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {hasPassword} = useSession().profile;
+  return (
+    <Screen>
+      <ProfileHeader />
+      <ScreenScrollView onRefresh={requestSync}>
+        <SectionHeader title={t('reminders.title')} />
+        <ReminderRows />
+        <SectionHeader title={t('me.myRecord')} />
+        <RecordRows />
+        <SectionHeader title={t('me.app')} />
+        <RowGroup>
+          <LanguageRow />
+          <AppearanceRow />
+          <ListRow
+            icon={Lock}
+            title={t('me.password.title')}
+            value={hasPassword ? undefined : t('me.password.notSet')}
+            onPress={() => navigation.navigate('Password')}
+          />
+          <SignOutRow />
+        </RowGroup>
+        <View className="flex-row gap-2 px-3">
+          <Icon glyph={ShieldTick} size={16} color="muted" />
+          <AppText variant="caption" color="muted" className="flex-1">
+            {t('me.privacy')}
+          </AppText>
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,5 +1,109 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ErrorBanner} from '../../components/ErrorBanner';
+import {FormScrollView} from '../../components/FormScrollView';
+import {FormTextField} from '../../components/FormTextField';
+import {IconDisc} from '../../components/IconDisc';
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {CloudCross, Key, Lock} from '../../constants/icons';
+import {discColors} from '../../constants/theme';
+import {useChangePassword} from '../../hooks/useChangePassword';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useSession} from '../../hooks/useSession';
+import {notifySuccess} from '../../services/toast';
+import {MIN_PASSWORD_LENGTH, passwordSchema} from '../../validation/password';
+
+const passwordInputProps = {
+  icon: Lock,
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'new-password',
+} as const;
 
 export function PasswordScreen() {
-  return <Screen />;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {profile} = useSession();
+  const isOnline = useIsOnline();
+  const changePassword = useChangePassword();
+  const {control, handleSubmit, setFocus} = useForm({
+    resolver: zodResolver(passwordSchema),
+    defaultValues: {password: '', confirmation: ''},
+  });
+
+  const submitForm = handleSubmit(({password}) =>
+    changePassword.mutate(password, {
+      onSuccess: () => {
+        notifySuccess(t('me.password.saved'));
+        navigation.goBack();
+      },
+    }),
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBackButton
+        title={t('me.password.title')}
+        subtitle={profile.email}
+      />
+      <FormScrollView
+        footer={
+          <Button
+            label={t('me.password.save')}
+            isDisabled={!isOnline}
+            isLoading={changePassword.isPending}
+            onPress={submitForm}
+          />
+        }>
+        {!isOnline && (
+          <Banner
+            icon={CloudCross}
+            message={t('common.changesNeedConnection')}
+          />
+        )}
+        <RowGroup>
+          <ListRow
+            leading={
+              <IconDisc icon={Key} backgroundColor={discColors.lavender} />
+            }
+            title={t(
+              profile.hasPassword
+                ? 'me.password.changeTitle'
+                : 'me.password.setTitle',
+            )}
+            subtitle={t('me.password.explanation')}
+          />
+        </RowGroup>
+        <FormTextField
+          {...passwordInputProps}
+          control={control}
+          name="password"
+          label={t('me.password.newPassword')}
+          hint={t('me.password.hint', {min: MIN_PASSWORD_LENGTH})}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('confirmation')}
+        />
+        <FormTextField
+          {...passwordInputProps}
+          control={control}
+          name="confirmation"
+          label={t('me.password.confirmation')}
+          enterKeyHint="done"
+          readOnly={changePassword.isPending}
+          onSubmitEditing={() => submitForm()}
+        />
+        <ErrorBanner error={changePassword.error} onRetry={submitForm} />
+      </FormScrollView>
+    </Screen>
+  );
 }

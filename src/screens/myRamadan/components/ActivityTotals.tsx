@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIcon} from '../../../components/ActivityIcon';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {sumLogs, type CountedLog} from '../../../domain/monthRecord';
+import {getActivityName} from '../../../i18n/activities';
+import {
+  selectActivityTypes,
+  useStudentStore,
+} from '../../../store/studentStore';
+import {formatLogTotals} from './formatLogTotals';
+
+export function ActivityTotals({logs}: {logs: CountedLog[]}) {
+  const {t} = useTranslation();
+  const activityTypes = useStudentStore(selectActivityTypes);
+  if (logs.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          isCompact
+          title={t('myRamadan.noActivities')}
+          message={t('myRamadan.noActivitiesMessage')}
+        />
+      </Card>
+    );
+  }
+  const typeTotals = activityTypes
+    .map(type => ({
+      type,
+      ...sumLogs(logs.filter(log => log.typeCode === type.code)),
+    }))
+    .filter(({logCount}) => logCount > 0);
+  return (
+    <>
+      <SectionHeader title={t('myRamadan.totals')}>
+        <AppText variant="caption" color="muted">
+          {formatLogTotals(logs)}
+        </AppText>
+      </SectionHeader>
+      <RowGroup>
+        {typeTotals.map(({type, logCount, quantity, coins}) => (
+          <ListRow
+            key={type.code}
+            leading={<ActivityIcon typeCode={type.code} size={40} />}
+            title={getActivityName(type)}
+            subtitle={
+              type.needsQuantity
+                ? t('today.pageCount', {count: quantity})
+                : t('myRamadan.logCount', {count: logCount})
+            }
+            value={t('myRamadan.coinCount', {count: coins})}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import {clsx} from 'clsx';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {listDayRecords} from '../../../domain/monthRecord';
+import {countQuranPages, QURAN_PAGE_COUNT} from '../../../domain/quranProgress';
+import {getRamadanDay} from '../../../domain/season';
+import {useToday} from '../../../hooks/useToday';
+import {
+  selectCountedLogs,
+  selectSeason,
+  useStudentStore,
+} from '../../../store/studentStore';
+import {dayTones} from './dayTones';
+
+/** The month at a glance. A new log re-renders it only when a status or the page count changes. */
+export function MyRamadanCard() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const season = useStudentStore(selectSeason);
+  const pages = useStudentStore(state =>
+    countQuranPages(selectCountedLogs(state)),
+  );
+  const statuses = useStudentStore(
+    useShallow(state =>
+      season
+        ? listDayRecords(season, selectCountedLogs(state), today).map(
+            day => day.status,
+          )
+        : [],
+    ),
+  );
+  const currentDay = season && getRamadanDay(season, today);
+  const title = t('myRamadan.title');
+  const summary = t('myRamadan.quran.summary', {
+    pages,
+    total: QURAN_PAGE_COUNT,
+  });
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${summary}`}
+      onPress={() => navigation.navigate('MyRamadan')}
+      className="active:opacity-70">
+      <Card className="gap-2">
+        <SectionHeader title={title}>
+          <AppText variant="caption" color="muted">
+            {summary}
+          </AppText>
+        </SectionHeader>
+        <View aria-hidden className="-mx-0.5 flex-row flex-wrap">
+          {statuses.map((status, index) => (
+            <View key={index} className="w-[10%] p-0.5">
+              <View
+                className={clsx(
+                  'h-7 items-center justify-center rounded-[9px] border-foreground',
+                  dayTones[status].background,
+                  index + 1 === currentDay ? 'border-2' : 'border-0',
+                )}>
+                <AppText
+                  variant="caption"
+                  color={dayTones[status].color}
+                  allowFontScaling={false}>
+                  {index + 1}
+                </AppText>
+              </View>
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Pressable>
+  );
+}

@@ -1,0 +1,9 @@
+import {tones} from '../../../components/tones';
+
+/** The background and text colour of each day status. */
+export const dayTones = {
+  streak: {background: 'bg-accent', color: 'ink'},
+  partial: tones.accent,
+  empty: {background: 'bg-inset', color: 'muted'},
+  future: {background: 'bg-inset', color: 'muted'},
+} as const;

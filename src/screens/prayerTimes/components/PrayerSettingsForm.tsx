@@ -1,0 +1,93 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {ErrorBanner} from '../../../components/ErrorBanner';
+import {UnsavedChangesGuard} from '../../../components/UnsavedChangesGuard';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useSavePrayerSettings} from '../../../hooks/usePrayerSettings';
+import type {Schemas} from '../../../services/apiTypes';
+import {notifySuccess} from '../../../services/toast';
+import {
+  buildFormValues,
+  prayerSettingsSchema,
+} from '../../../validation/prayerSettings';
+import {CalculationFields} from './CalculationFields';
+import {PrayerTimesPreview} from './PrayerTimesPreview';
+import {RemoveSettingsButton} from './RemoveSettingsButton';
+
+type PrayerSettingsFormProps = {
+  school: Schemas['School'];
+  institution: Schemas['Institution'];
+};
+
+export function PrayerSettingsForm({
+  school,
+  institution,
+}: PrayerSettingsFormProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const saveSettings = useSavePrayerSettings(school.id);
+  const {control, formState, handleSubmit, reset, setValue, watch} = useForm({
+    resolver: zodResolver(prayerSettingsSchema),
+    mode: 'onTouched',
+    defaultValues: buildFormValues(school.prayerSettings),
+  });
+  const draftSettings = prayerSettingsSchema.safeParse(watch()).data;
+
+  const submitForm = handleSubmit(settings =>
+    saveSettings.mutate(settings, {
+      onSuccess: () => notifySuccess(t('prayerTimes.saved')),
+    }),
+  );
+
+  // An effect runs after UnsavedChangesGuard has rendered without changes.
+  useEffect(() => {
+    if (saveSettings.isSuccess) {
+      navigation.goBack();
+    }
+  }, [navigation, saveSettings.isSuccess]);
+
+  return (
+    <>
+      <CalculationFields control={control} />
+      {draftSettings ? (
+        <PrayerTimesPreview
+          settings={draftSettings}
+          institution={institution}
+          onAdjust={(prayer, minutes) =>
+            setValue(`adjustments.${prayer}`, minutes, {shouldDirty: true})
+          }
+        />
+      ) : (
+        <Card>
+          <EmptyState
+            isCompact
+            title={t('prayerTimes.previewEmptyTitle')}
+            message={t('prayerTimes.previewEmptyMessage')}
+          />
+        </Card>
+      )}
+      <ErrorBanner error={saveSettings.error} onRetry={submitForm} />
+      <Button
+        label={t('prayerTimes.save')}
+        isDisabled={!isOnline}
+        isLoading={saveSettings.isPending}
+        onPress={submitForm}
+        className="mt-auto"
+      />
+      <RemoveSettingsButton
+        school={school}
+        onRemoved={() => reset(buildFormValues(null))}
+      />
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty && !saveSettings.isSuccess}
+      />
+    </>
+  );
+}

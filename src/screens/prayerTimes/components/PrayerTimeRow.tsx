@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {IconButton} from '../../../components/IconButton';
+import {Add, Minus} from '../../../constants/icons';
+import {MAX_ADJUSTMENT_MINUTES, type Prayer} from '../../../domain/prayerTimes';
+
+type PrayerTimeRowProps = {
+  prayer: Prayer;
+  time: string | null;
+  /** In minutes. */
+  adjustment: number;
+  onAdjust: (adjustment: number) => void;
+};
+
+export function PrayerTimeRow({
+  prayer,
+  time,
+  adjustment,
+  onAdjust,
+}: PrayerTimeRowProps) {
+  const {t} = useTranslation();
+  const name = t(`today.activityNames.${prayer}`);
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-1 py-2">
+      <View accessible className="shrink">
+        <AppText variant="label">{name}</AppText>
+        {adjustment !== 0 && (
+          <AppText variant="caption" color="link">
+            {t(
+              adjustment > 0
+                ? 'prayerTimes.minutesLater'
+                : 'prayerTimes.minutesEarlier',
+              {minutes: Math.abs(adjustment)},
+            )}
+          </AppText>
+        )}
+      </View>
+      <View className="flex-row items-center">
+        <IconButton
+          icon={Minus}
+          label={t('prayerTimes.moveEarlier', {prayer: name})}
+          isDisabled={adjustment <= -MAX_ADJUSTMENT_MINUTES}
+          onPress={() => onAdjust(adjustment - 1)}
+        />
+        <AppText
+          aria-live="polite"
+          variant="heading"
+          className="min-w-[60px] text-center">
+          {time ?? '––:––'}
+        </AppText>
+        <IconButton
+          icon={Add}
+          label={t('prayerTimes.moveLater', {prayer: name})}
+          isDisabled={adjustment >= MAX_ADJUSTMENT_MINUTES}
+          onPress={() => onAdjust(adjustment + 1)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../components/AppText';
+import {Banner} from '../../../components/Banner';
+import {RowGroup} from '../../../components/RowGroup';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {
+  areTimesPlausible,
+  countDaysWithoutTimes,
+} from '../../../domain/prayerSettingsChecks';
+import {
+  calculatePrayerTimes,
+  PRAYERS,
+  type Prayer,
+  type PrayerSettings,
+} from '../../../domain/prayerTimes';
+import {formatTimeInZone} from '../../../domain/zonedTime';
+import {formatDate} from '../../../i18n/dates';
+import type {Schemas} from '../../../services/apiTypes';
+import {PrayerTimeRow} from './PrayerTimeRow';
+
+type PrayerTimesPreviewProps = {
+  settings: PrayerSettings;
+  institution: Schemas['Institution'];
+  onAdjust: (prayer: Prayer, minutes: number) => void;
+};
+
+export function PrayerTimesPreview({
+  settings,
+  institution,
+  onAdjust,
+}: PrayerTimesPreviewProps) {
+  const {t} = useTranslation();
+  const {season, timeZone, today} = institution;
+  const times = calculatePrayerTimes(settings, season, today);
+  const missingDayCount = countDaysWithoutTimes(settings, season);
+  return (
+    <>
+      <SectionHeader title={t('prayerTimes.previewTitle')}>
+        <AppText
+          variant="caption"
+          color="muted">{`${formatDate(today, 'dayMonth')} · ${timeZone}`}</AppText>
+      </SectionHeader>
+      {(!times || missingDayCount > 0) && (
+        <Banner
+          message={
+            missingDayCount > 0
+              ? t('prayerTimes.unavailableDays', {count: missingDayCount})
+              : t('prayerTimes.unavailableToday')
+          }
+          detail={t('prayerTimes.unavailableDetail')}
+        />
+      )}
+      {times && !areTimesPlausible(times, timeZone) && (
+        <Banner
+          message={t('prayerTimes.implausible')}
+          detail={t('prayerTimes.implausibleDetail')}
+        />
+      )}
+      <RowGroup>
+        {PRAYERS.map(prayer => (
+          <PrayerTimeRow
+            key={prayer}
+            prayer={prayer}
+            time={times && formatTimeInZone(times[prayer], timeZone)}
+            adjustment={settings.adjustments[prayer]}
+            onAdjust={minutes => onAdjust(prayer, minutes)}
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="caption" color="muted" className="mb-2">
+        {t('prayerTimes.adjustmentHint')}
+      </AppText>
+    </>
+  );
+}
