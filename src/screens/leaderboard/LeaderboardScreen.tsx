@@ -1,5 +1,79 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
+import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
+import {Tag} from '../../components/Tag';
+import {Flash} from '../../constants/icons';
+import {countPodiumRows, isScopeAllowed, resolveScope, scopes, segments, type Scope, type Segment} from '../../domain/boards';
+import {useLiveBoard} from '../../hooks/useLiveBoard';
+import {BoardAgeBanner} from './components/BoardAgeBanner';
+import {BoardList} from './components/BoardList';
+import {PinnedRow} from './components/PinnedRow';
+import {Podium} from './components/Podium';
+
+const skeleton = (
+  <>
+    <SkeletonBlock className="h-52 rounded-3xl" />
+    <SkeletonRows />
+  </>
+);
 
 export function LeaderboardScreen() {
-  return <Screen />;
+  const {t} = useTranslation();
+  const [segment, setSegment] = useState<Segment>('students');
+  const [preferredScope, setPreferredScope] = useState<Scope>('school');
+  const [pinnedRowHeight, setPinnedRowHeight] = useState(0);
+  const scope = resolveScope(segment, preferredScope);
+  const {boardQuery, feedStatus} = useLiveBoard({segment, scope});
+  const board = boardQuery.data;
+  const rows = board?.rows ?? [];
+  const podiumRowCount = countPodiumRows(rows);
+  const ownId = board?.ownRow?.id;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('common.tabs.Leaderboard')}
+        subtitle={t(segment === 'students' ? 'leaderboard.studentScore' : 'leaderboard.groupScore')}
+        actions={feedStatus === 'live' && <Tag tone="accent" icon={Flash} label={t('leaderboard.live')} />}>
+        <SegmentedControl
+          surface="card"
+          options={segments.map(value => ({value, label: t(`leaderboard.segments.${value}`)}))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </ScreenHeader>
+      <BoardList
+        key={segment}
+        rows={rows.slice(podiumRowCount)}
+        segment={segment}
+        ownId={ownId}
+        coveredHeight={pinnedRowHeight}
+        onRefresh={boardQuery.refetch}>
+        <ChipRow>
+          {scopes.map(value => (
+            <Chip
+              key={value}
+              label={t(`leaderboard.scopes.${value}`)}
+              isSelected={value === scope}
+              isDisabled={!isScopeAllowed(segment, value)}
+              onPress={() => setPreferredScope(value)}
+            />
+          ))}
+        </ChipRow>
+        <BoardAgeBanner query={boardQuery} status={feedStatus} />
+        <QueryContent query={boardQuery} skeleton={skeleton}>
+          {() => <Podium rows={rows.slice(0, podiumRowCount)} segment={segment} ownId={ownId} />}
+        </QueryContent>
+      </BoardList>
+      {board?.ownRow && (
+        <PinnedRow row={board.ownRow} nextRank={board.nextRank} segment={segment} onHeightChange={setPinnedRowHeight} />
+      )}
+    </Screen>
+  );
 }

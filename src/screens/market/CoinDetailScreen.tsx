@@ -1,5 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {HeroCard} from '../../components/HeroCard';
+import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {SectionHeader} from '../../components/SectionHeader';
+import {SkeletonBlock} from '../../components/Skeleton';
+import {getClub} from '../../constants/clubs';
+import {getRateExtremes} from '../../domain/rates';
+import {useMarketRates} from '../../hooks/useMarketRates';
+import {getClubName} from '../../i18n/clubs';
+import type {Schemas} from '../../services/apiTypes';
+import type {ScreenProps} from '../../types/navigation';
+import {CoinIcon} from './components/CoinIcon';
+import {ExchangeBar} from './components/ExchangeBar';
+import {Figure} from './components/Figure';
+import {MarketBanner} from './components/MarketBanner';
+import {RateExplanation} from './components/RateExplanation';
+import {RateHistory} from './components/RateHistory';
+import {useOwnCoin} from './hooks/useOwnCoin';
 
-export function CoinDetailScreen() {
-  return <Screen />;
+const skeleton = (
+  <>
+    <SkeletonBlock className="h-80 rounded-3xl" />
+    <SkeletonBlock className="h-20 rounded-3xl" />
+    <SkeletonBlock className="h-40 rounded-3xl" />
+  </>
+);
+
+export function CoinDetailScreen({route}: ScreenProps<'CoinDetail'>) {
+  const {clubId} = route.params;
+  const ratesQuery = useMarketRates();
+  return (
+    <Screen>
+      <ScreenHeader hasBackButton title={getClub(clubId).symbol} subtitle={getClubName(clubId)} actions={<CoinIcon clubId={clubId} />} />
+      <ScreenScrollView onRefresh={ratesQuery.refetch}>
+        <MarketBanner query={ratesQuery} />
+        <QueryContent query={ratesQuery} skeleton={skeleton}>
+          {market => {
+            const coin = market.items.find(item => item.clubId === clubId);
+            return coin && <CoinDetail coin={coin} market={market} />;
+          }}
+        </QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+type CoinDetailProps = {coin: Schemas['ClubRate']; market: Schemas['MarketRates']};
+
+function CoinDetail({coin, market}: CoinDetailProps) {
+  const {t} = useTranslation();
+  const isOwnCoin = useOwnCoin().clubId === coin.clubId;
+  const {high, low} = getRateExtremes(coin);
+  return (
+    <>
+      <HeroCard className="gap-4 p-[18px]">
+        <RateHistory coin={coin} />
+        {isOwnCoin && <ExchangeBar coin={coin} market={market} />}
+      </HeroCard>
+      <Card className="flex-row flex-wrap gap-3">
+        <Figure label={t('market.high')} value={high} />
+        <Figure label={t('market.low')} value={low} />
+        <Figure label={t('market.baseRate')} value={coin.baseRate} />
+      </Card>
+      <SectionHeader title={t('market.whyThisRate')} />
+      <RateExplanation coin={coin} meanLogCount={market.meanLogCount} />
+    </>
+  );
 }

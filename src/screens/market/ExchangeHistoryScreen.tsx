@@ -1,5 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {CachedDataBanner} from '../../components/CachedDataBanner';
+import {CardList} from '../../components/CardList';
+import {EmptyState} from '../../components/EmptyState';
+import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {useExchanges} from '../../hooks/useExchanges';
+import {ExchangeRow} from './components/ExchangeRow';
 
 export function ExchangeHistoryScreen() {
-  return <Screen />;
+  const {t} = useTranslation();
+  const exchangesQuery = useExchanges();
+  return (
+    <Screen>
+      <ScreenHeader hasBackButton title={t('market.history')} subtitle={t('market.historySubtitle')} />
+      <CardList
+        items={exchangesQuery.data ?? []}
+        getKey={exchange => exchange.id}
+        renderRow={exchange => <ExchangeRow exchange={exchange} />}
+        header={<CachedDataBanner query={exchangesQuery} offlineMessage={t('common.offlineTitle')} />}
+        placeholder={
+          <QueryContent query={exchangesQuery}>
+            {() => <EmptyState title={t('market.historyEmptyTitle')} message={t('market.historyEmptyMessage')} />}
+          </QueryContent>
+        }
+        pagedQuery={exchangesQuery}
+        onRefresh={exchangesQuery.refetch}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {formatScore, type Segment} from '../../../domain/boards';
+import {getClubName} from '../../../i18n/clubs';
+import type {Schemas} from '../../../services/apiTypes';
+
+export function useRowTexts(row: Schemas['BoardRow'], segment: Segment) {
+  const {t} = useTranslation();
+  const clubName = row.clubId ? getClubName(row.clubId) : '';
+  const name = segment === 'clubs' ? clubName : row.name;
+  const score = formatScore(row.score, segment);
+  const members = row.memberCount ? t('leaderboard.members', {count: row.memberCount}) : null;
+  return {
+    name,
+    score,
+    detail: row.institutionName ?? members ?? clubName,
+    accessibilityLabel: t('leaderboard.rowLabel', {rank: row.rank, name, score}),
+  };
+}

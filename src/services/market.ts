@@ -1,0 +1,5 @@
+import {sendRequest} from './apiClient';
+
+export function fetchMarketRates() {
+  return sendRequest('GET /market/rates');
+}
