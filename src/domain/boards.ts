@@ -1,4 +1,9 @@
-export const segments = ['students', 'clubs', 'schools', 'institutions'] as const;
+export const segments = [
+  'students',
+  'clubs',
+  'schools',
+  'institutions',
+] as const;
 /** Ordered from the narrowest to the widest. */
 export const scopes = ['school', 'institution', 'all'] as const;
 
@@ -20,7 +25,9 @@ export function isScopeAllowed(segment: Segment, scope: Scope): boolean {
 }
 
 export function resolveScope(segment: Segment, preferredScope: Scope): Scope {
-  return isScopeAllowed(segment, preferredScope) ? preferredScope : narrowestScopes[segment];
+  return isScopeAllowed(segment, preferredScope)
+    ? preferredScope
+    : narrowestScopes[segment];
 }
 
 /** Zero scores stay off the podium, since on day 1 everyone shares rank 1. */
@@ -31,6 +38,7 @@ export function countPodiumRows(rows: readonly {score: string}[]): number {
 /** Skill Coins keep their four decimals. An average has two, unless they would both be zero. */
 export function formatScore(score: string, segment: Segment): string {
   const value = Number(score);
-  const needsAllDecimals = segment === 'students' || (value > 0 && value < 0.01);
+  const needsAllDecimals =
+    segment === 'students' || (value > 0 && value < 0.01);
   return needsAllDecimals ? score : value.toFixed(2);
 }

@@ -18,17 +18,28 @@ export function getTrend(difference: number): Trend {
 }
 
 /** Compares the last tick with the first. `percent` is unsigned and has one decimal. */
-export function getRateChange(ticks: readonly RateTick[]): {trend: Trend; percent: string} {
+export function getRateChange(ticks: readonly RateTick[]): {
+  trend: Trend;
+  percent: string;
+} {
   const [first, last] = [ticks.at(0), ticks.at(-1)];
   const ratio = first && last ? Number(last.rate) / Number(first.rate) : 1;
   const perMille = Math.round((ratio - 1) * 1000);
-  return {trend: getTrend(perMille), percent: (Math.abs(perMille) / 10).toFixed(1)};
+  return {
+    trend: getTrend(perMille),
+    percent: (Math.abs(perMille) / 10).toFixed(1),
+  };
 }
 
 type RateSeries = {rate: string; ticks: readonly RateTick[]};
 
-export function getRateExtremes({rate, ticks}: RateSeries): {high: string; low: string} {
-  const {min, max} = getRange([rate, ...ticks.map(tick => tick.rate)].map(Number));
+export function getRateExtremes({rate, ticks}: RateSeries): {
+  high: string;
+  low: string;
+} {
+  const {min, max} = getRange(
+    [rate, ...ticks.map(tick => tick.rate)].map(Number),
+  );
   return {high: max.toFixed(RATE_DECIMALS), low: min.toFixed(RATE_DECIMALS)};
 }
 
@@ -46,7 +57,10 @@ export function listTimeAxisValues(ticks: readonly RateTick[]): number[] {
 }
 
 /** Returns the time until the next tick is available, bounded because `now` may be wrong. */
-export function getRatesRefetchDelay(nextUpdateAt: string, now: number): number {
+export function getRatesRefetchDelay(
+  nextUpdateAt: string,
+  now: number,
+): number {
   const delay = Date.parse(nextUpdateAt) + TICK_PUBLISH_DELAY_MS - now;
   return Math.min(Math.max(delay, MIN_REFETCH_DELAY_MS), MAX_REFETCH_DELAY_MS);
 }

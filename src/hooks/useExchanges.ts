@@ -1,6 +1,17 @@
-import {skipToken, useInfiniteQuery, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {isRetryableError} from '../services/ApiError';
-import {confirmQuote, fetchExchanges, requestQuote, type Quote} from '../services/exchanges';
+import {
+  confirmQuote,
+  fetchExchanges,
+  requestQuote,
+  type Quote,
+} from '../services/exchanges';
 import {requestSync, storeWallet} from '../sync/studentSync';
 import {marketRatesKey} from './useMarketRates';
 
@@ -32,7 +43,8 @@ export function useConfirmQuote() {
   return useMutation({
     mutationFn: (quote: Quote) => confirmQuote(quote.quoteId),
     // The server exchanges a quote id at most once.
-    retry: (failureCount, error) => failureCount === 0 && isRetryableError(error),
+    retry: (failureCount, error) =>
+      failureCount === 0 && isRetryableError(error),
     onSuccess: ({wallet}) => storeWallet(wallet),
     // The stored wallet may be out of date, or the exchange applied and its response lost.
     onError: () => {

@@ -20,7 +20,10 @@ function getBoardKey({segment, scope}: BoardQuery) {
 }
 
 /** Writes pushed boards to the query cache while `isVisible` is true. */
-function useLiveFeed({segment, scope}: BoardQuery, isVisible: boolean): FeedStatus {
+function useLiveFeed(
+  {segment, scope}: BoardQuery,
+  isVisible: boolean,
+): FeedStatus {
   const {apiBaseUrl} = useDependencies();
   const {token} = useSession();
   const queryClient = useQueryClient();

@@ -12,6 +12,8 @@ export function useMarketRates() {
     queryFn: fetchMarketRates,
     enabled: useIsFocused(),
     refetchInterval: ({state}) =>
-      state.data?.nextUpdateAt ? getRatesRefetchDelay(state.data.nextUpdateAt, state.dataUpdatedAt) : false,
+      state.data?.nextUpdateAt
+        ? getRatesRefetchDelay(state.data.nextUpdateAt, state.dataUpdatedAt)
+        : false,
   });
 }

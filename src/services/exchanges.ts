@@ -6,7 +6,9 @@ export type Quote = Schemas['Quote'] & {deadline: number};
 
 export async function requestQuote(clubCoinsIn: number): Promise<Quote> {
   const requestedAt = Date.now();
-  const quote = await sendRequest('POST /exchange/quote', {body: {clubCoinsIn}});
+  const quote = await sendRequest('POST /exchange/quote', {
+    body: {clubCoinsIn},
+  });
   return {...quote, deadline: requestedAt + quote.expiresInSeconds * 1000};
 }
 

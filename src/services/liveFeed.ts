@@ -37,7 +37,12 @@ function createSocket(apiBaseUrl: string, token: string): LiveSocket {
   });
 }
 
-export function openLiveFeed({apiBaseUrl, token, onBoard, onConnectionLost}: LiveFeedOptions): LiveFeed {
+export function openLiveFeed({
+  apiBaseUrl,
+  token,
+  onBoard,
+  onConnectionLost,
+}: LiveFeedOptions): LiveFeed {
   const socket = createSocket(apiBaseUrl, token);
   let watchedQuery: BoardQuery | undefined;
   let rows: Schemas['BoardRow'][] = [];

@@ -1,4 +1,8 @@
-import {countPodiumRows, formatScore, resolveScope} from '../../src/domain/boards';
+import {
+  countPodiumRows,
+  formatScore,
+  resolveScope,
+} from '../../src/domain/boards';
 
 describe('resolveScope', () => {
   it.each([
@@ -12,7 +16,12 @@ describe('resolveScope', () => {
 });
 
 describe('countPodiumRows', () => {
-  it.each([[['5', '5', '5', '5'], 3], [['5', '4'], 2], [['5', '0.0000', '0.0000'], 1], [[], 0]])('maps the scores %j to %d', (scores, expected) => {
+  it.each([
+    [['5', '5', '5', '5'], 3],
+    [['5', '4'], 2],
+    [['5', '0.0000', '0.0000'], 1],
+    [[], 0],
+  ])('maps the scores %j to %d', (scores, expected) => {
     expect(countPodiumRows(scores.map(score => ({score})))).toBe(expected);
   });
 });
@@ -22,7 +31,10 @@ describe('formatScore', () => {
     ['148.6025', 'students', '148.6025'],
     ['3.3333', 'clubs', '3.33'],
     ['0.0031', 'clubs', '0.0031'],
-  ] as const)('formats %s on the %s board as %s', (score, segment, expected) => {
-    expect(formatScore(score, segment)).toBe(expected);
-  });
+  ] as const)(
+    'formats %s on the %s board as %s',
+    (score, segment, expected) => {
+      expect(formatScore(score, segment)).toBe(expected);
+    },
+  );
 });

@@ -1,7 +1,15 @@
-import {getRateChange, getRatesRefetchDelay, listRateAxisLabels, listTimeAxisValues} from '../../src/domain/rates';
+import {
+  getRateChange,
+  getRatesRefetchDelay,
+  listRateAxisLabels,
+  listTimeAxisValues,
+} from '../../src/domain/rates';
 
 function buildTicks(rates: string[]) {
-  return rates.map((rate, index) => ({at: new Date(index * 1000).toISOString(), rate}));
+  return rates.map((rate, index) => ({
+    at: new Date(index * 1000).toISOString(),
+    rate,
+  }));
 }
 
 describe('getRateChange', () => {
@@ -18,19 +26,32 @@ describe('getRateChange', () => {
 
 describe('listRateAxisLabels', () => {
   it('labels the high, the middle and the low', () => {
-    const series = {rate: '0.1200', ticks: buildTicks(['0.1000', '0.1300', '0.1200'])};
+    const series = {
+      rate: '0.1200',
+      ticks: buildTicks(['0.1000', '0.1300', '0.1200']),
+    };
 
     expect(listRateAxisLabels(series)).toEqual(['0.1300', '0.1150', '0.1000']);
   });
 
   it('labels only the middle without ticks', () => {
-    expect(listRateAxisLabels({rate: '0.1000', ticks: []})).toEqual(['', '0.1000', '']);
+    expect(listRateAxisLabels({rate: '0.1000', ticks: []})).toEqual([
+      '',
+      '0.1000',
+      '',
+    ]);
   });
 });
 
 describe('listTimeAxisValues', () => {
-  it.each([[0, []], [1, []], [5, [0, 2000, 4000]]])('maps %d ticks to %j', (tickCount, expected) => {
-    expect(listTimeAxisValues(buildTicks(Array(tickCount).fill('0.1')))).toEqual(expected);
+  it.each([
+    [0, []],
+    [1, []],
+    [5, [0, 2000, 4000]],
+  ])('maps %d ticks to %j', (tickCount, expected) => {
+    expect(
+      listTimeAxisValues(buildTicks(Array(tickCount).fill('0.1'))),
+    ).toEqual(expected);
   });
 });
 
@@ -42,6 +63,8 @@ describe('getRatesRefetchDelay', () => {
     ['is at least 15 seconds on a clock that is ahead', '18:00', 15_000],
     ['is at most 5 minutes on a clock that is behind', '06:00', 300_000],
   ])('%s', (_, time, expected) => {
-    expect(getRatesRefetchDelay(nextUpdateAt, Date.parse(`2027-02-19T${time}:00Z`))).toBe(expected);
+    expect(
+      getRatesRefetchDelay(nextUpdateAt, Date.parse(`2027-02-19T${time}:00Z`)),
+    ).toBe(expected);
   });
 });

@@ -7,7 +7,10 @@ class FakeSocket {
   readonly sentEvents: [name: string, payload: unknown][] = [];
   private readonly listeners = new Map<string, Listener>();
 
-  constructor(readonly origin: string | undefined, readonly options: object) {}
+  constructor(
+    readonly origin: string | undefined,
+    readonly options: object,
+  ) {}
 
   on(name: string, listener: Listener) {
     this.listeners.set(name, listener);

@@ -1,7 +1,9 @@
 import type {Schemas} from '../../../src/services/apiTypes';
 import type {Handlers} from '../types';
 
-type LeaderboardState = {boards: Partial<Record<Schemas['Segment'], Schemas['Board']>>};
+type LeaderboardState = {
+  boards: Partial<Record<Schemas['Segment'], Schemas['Board']>>;
+};
 
 export function createLeaderboardState(): LeaderboardState {
   return {boards: {}};
@@ -9,5 +11,9 @@ export function createLeaderboardState(): LeaderboardState {
 
 export const leaderboardHandlers: Handlers = {
   'GET /leaderboard': ({query}, {leaderboard}) =>
-    leaderboard.boards[query.segment] ?? {rows: [], ownRow: null, nextRank: null},
+    leaderboard.boards[query.segment] ?? {
+      rows: [],
+      ownRow: null,
+      nextRank: null,
+    },
 };

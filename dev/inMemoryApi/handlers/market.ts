@@ -18,7 +18,13 @@ type MarketState = {
 };
 
 export function createMarketState(): MarketState {
-  return {rate: '0.1200', earlierRates: ['0.1000', '0.1300'], isClosed: false, quotes: [], exchanges: []};
+  return {
+    rate: '0.1200',
+    earlierRates: ['0.1000', '0.1300'],
+    isClosed: false,
+    quotes: [],
+    exchanges: [],
+  };
 }
 
 export const marketHandlers: Handlers = {
@@ -52,7 +58,10 @@ export const marketHandlers: Handlers = {
       skillCoinsOut: (clubCoinsIn * Number(market.rate)).toFixed(4),
       expiresInSeconds: QUOTE_LIFETIME_SECONDS,
     };
-    market.quotes.push({...quote, expiresAt: Date.now() + QUOTE_LIFETIME_SECONDS * 1000});
+    market.quotes.push({
+      ...quote,
+      expiresAt: Date.now() + QUOTE_LIFETIME_SECONDS * 1000,
+    });
     return quote;
   },
   'POST /exchange': ({body: {quoteId}}, {market, sync: {wallet}}) => {
@@ -60,16 +69,29 @@ export const marketHandlers: Handlers = {
     if (previousExchange) {
       return {exchange: previousExchange, wallet};
     }
-    const quote = market.quotes.find(candidate => candidate.quoteId === quoteId);
+    const quote = market.quotes.find(
+      candidate => candidate.quoteId === quoteId,
+    );
     if (!quote || Date.now() > quote.expiresAt) {
       return refuseRequest(409, 'quote_expired');
     }
-    const exchange: Schemas['Exchange'] = {...quote, id: quoteId, kind: 'quote', status: 'done', at: new Date().toISOString()};
+    const exchange: Schemas['Exchange'] = {
+      ...quote,
+      id: quoteId,
+      kind: 'quote',
+      status: 'done',
+      at: new Date().toISOString(),
+    };
     market.exchanges.unshift(exchange);
     wallet.clubCoins -= quote.clubCoinsIn;
-    wallet.skillCoins = (Number(wallet.skillCoins) + Number(quote.skillCoinsOut)).toFixed(4);
+    wallet.skillCoins = (
+      Number(wallet.skillCoins) + Number(quote.skillCoinsOut)
+    ).toFixed(4);
     wallet.revision += 1;
     return {exchange, wallet};
   },
-  'GET /exchanges': (_, {market}) => ({items: market.exchanges, nextOffset: null}),
+  'GET /exchanges': (_, {market}) => ({
+    items: market.exchanges,
+    nextOffset: null,
+  }),
 };

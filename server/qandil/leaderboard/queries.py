@@ -7,9 +7,11 @@ from sqlalchemy import (
     DateTime,
     Executable,
     Integer,
+    Numeric,
     SQLColumnExpression,
     Text,
     Uuid,
+    any_,
     bindparam,
     func,
     null,
@@ -24,6 +26,7 @@ from qandil.models import Club, Institution, Profile, School, Season, Wallet
 
 SCORE_DECIMALS = 4
 
+SEASON_IDS = bindparam("season_ids", type_=ARRAY(Uuid))
 FILTER_BY_SCOPE: dict[Scope, ColumnElement[bool]] = {
     Scope.SCHOOL: Profile.school_id == bindparam("school_id"),
     Scope.INSTITUTION: Profile.institution_id == bindparam("institution_id"),
@@ -52,40 +55,34 @@ def select_seasons(scope: Scope) -> Executable:
 
 @cache
 def select_student_columns(scope: Scope) -> Executable:
-    """Select one row of arrays in board order: all ids and scores, and `row_limit` of the rest.
+    """Select one row of columns in board order: all ids and scores, and `row_limit` of the rest.
 
-    Two arrays of text load many times faster than one row per student, which would block a gevent
-    worker for the whole conversion.
+    Ids and scores are space-separated text. Converting one row per student instead would block a
+    gevent worker many times longer.
     """
-    valuations = (
-        func.unnest(
-            bindparam("season_ids", type_=ARRAY(Uuid)),
-            bindparam("valuation_times", type_=ARRAY(DateTime(timezone=True))),
-        )
-        .table_valued("season_id", "instant")
-        .render_derived()
-    )
-    rate = build_rate_expression(valuations.c.instant)
-    rates = (
-        select(valuations.c.season_id, Club.id.label("club_id"), rate.label("rate"))
-        .join_from(valuations, Club, true())
-        .cte("rates")
-        # Otherwise PostgreSQL looks the rate up once per student.
+    valuation_times = bindparam("valuation_times", type_=ARRAY(DateTime(timezone=True)))
+    seasons = func.unnest(SEASON_IDS, valuation_times).table_valued("id", "at").render_derived()
+    club_rates = select(build_rate_expression(seasons.c.at)).order_by(Club.id).scalar_subquery()
+    season_rates = (
+        select(seasons.c.id, func.array(club_rates, type_=ARRAY(Numeric)).label("by_club_id"))
+        .cte("season_rates")
+        # Otherwise PostgreSQL looks the rates up once per student.
         .prefix_with("MATERIALIZED")
     )
-    score = (Wallet.skill_coins + Wallet.club_coins * rates.c.rate).label("score")
+    rate = season_rates.c.by_club_id[Wallet.club_id]
+    score = (Wallet.skill_coins + Wallet.club_coins * rate).label("score")
     students = (
         select(Profile.id, score, Profile.display_name, Wallet.club_id, Profile.institution_id)
         .join_from(Profile, Wallet)
-        .join(rates, (rates.c.season_id == Wallet.season_id) & (rates.c.club_id == Wallet.club_id))
+        .join(season_rates, season_rates.c.id == Wallet.season_id)
         .where(Profile.active, FILTER_BY_SCOPE[scope])
         .order_by(score.desc(), Wallet.skill_coins.desc(), Profile.display_name, Profile.id)
         .subquery()
     )
     row_limit = bindparam("row_limit", type_=Integer)
     return select(
-        func.array_agg(students.c.id.cast(Text)),
-        func.array_agg(students.c.score.cast(Text)),
+        func.string_agg(students.c.id.cast(Text), " "),
+        func.string_agg(students.c.score.cast(Text), " "),
         func.array_agg(students.c.display_name)[1:row_limit],
         func.array_agg(students.c.club_id)[1:row_limit],
         func.array_agg(students.c.institution_id)[1:row_limit].cast(ARRAY(Text)),
@@ -103,8 +100,7 @@ def select_group_rows(segment: Segment, scope: Scope) -> Executable:
             func.count().label("member_count"),
         )
         .join_from(Profile, Wallet)
-        .join(Season, Season.id == Wallet.season_id)
-        .where(Profile.active, FILTER_BY_SCOPE[scope], Season.hijri_year == bindparam("hijri_year"))
+        .where(Profile.active, FILTER_BY_SCOPE[scope], Wallet.season_id == any_(SEASON_IDS))
         .group_by(member_group_id)
         .subquery()
     )

@@ -10,6 +10,8 @@ BOARD_ROW_LIMIT = 100
 def compute_rank(descending_scores: Sequence[str], index: int) -> int:
     """Return the rank of the score at `index`. Equal scores share a rank: 1, 2, 2, 4."""
     score = Decimal(descending_scores[index])
+    if index == 0 or Decimal(descending_scores[index - 1]) > score:
+        return index + 1
     return 1 + bisect_left(descending_scores, -score, hi=index, key=lambda other: -Decimal(other))
 
 

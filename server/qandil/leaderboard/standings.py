@@ -1,7 +1,9 @@
 """Uncached standings, which do not depend on the viewer."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass, field, replace
 from datetime import datetime
+from itertools import count
 from uuid import UUID
 
 from qandil.database import db
@@ -41,12 +43,6 @@ def list_standings(season: Season, segment: Segment, now: datetime) -> list[Boar
 
 
 def load_standings(key: BoardKey, now: datetime, row_limit: int = BOARD_ROW_LIMIT) -> Standings:
-    if key.segment == Segment.STUDENTS:
-        return load_student_standings(key, now, row_limit)
-    return load_group_standings(key)
-
-
-def load_student_standings(key: BoardKey, now: datetime, row_limit: int) -> Standings:
     seasons = db.session.execute(select_seasons(key.scope), vars(key)).all()
     parameters = {
         **vars(key),
@@ -56,27 +52,36 @@ def load_student_standings(key: BoardKey, now: datetime, row_limit: int) -> Stan
         ],
         "row_limit": row_limit,
     }
-    columns = db.session.execute(select_student_columns(key.scope), parameters).one()
-    ids, scores, names, club_ids, institution_ids = (column or [] for column in columns)
+    if key.segment == Segment.STUDENTS:
+        return load_student_standings(key, parameters)
+    return load_group_standings(key, parameters)
+
+
+def load_student_standings(key: BoardKey, parameters: Mapping[str, object]) -> Standings:
+    columns = db.session.connection().execute(select_student_columns(key.scope), parameters).one()
+    joined_ids, joined_scores, names, club_ids, institution_ids = columns
+    if joined_ids is None:
+        return Standings(rows=[], scores=[], index_by_id={})
+    ids, scores = joined_ids.split(), joined_scores.split()
     rows = [
         BoardRow(ids[index], index, compute_rank(scores, index), name, scores[index], club_id)
         for index, (name, club_id) in enumerate(zip(names, club_ids, strict=True))
     ]
-    public_rows = [
-        (institution_id, replace(row, name=shorten_name(row.name)))
-        for institution_id, row in zip(institution_ids, rows, strict=True)
-        if key.scope == Scope.ALL
-    ]
-    index_by_id = {student_id: index for index, student_id in enumerate(ids)}
-    return Standings(rows, scores, index_by_id, public_rows)
+    standings = Standings(rows, scores, index_by_id=dict(zip(ids, count())))
+    if key.scope == Scope.ALL:
+        standings.public_rows.extend(
+            (institution_id, replace(row, name=shorten_name(row.name)))
+            for institution_id, row in zip(institution_ids, rows, strict=True)
+        )
+    return standings
 
 
-def load_group_standings(key: BoardKey) -> Standings:
+def load_group_standings(key: BoardKey, parameters: Mapping[str, object]) -> Standings:
     statement = select_group_rows(key.segment, key.scope)
-    groups = db.session.execute(statement, vars(key)).mappings().all()
+    groups = db.session.connection().execute(statement, parameters).mappings().all()
     scores = [group["score"] for group in groups]
     rows = [
         BoardRow(index=index, rank=compute_rank(scores, index), **group)
         for index, group in enumerate(groups)
     ]
-    return Standings(rows, scores, {row.id: row.index for row in rows})
+    return Standings(rows, scores, index_by_id={row.id: row.index for row in rows})

@@ -9,7 +9,15 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {Tag} from '../../components/Tag';
 import {Flash} from '../../constants/icons';
-import {countPodiumRows, isScopeAllowed, resolveScope, scopes, segments, type Scope, type Segment} from '../../domain/boards';
+import {
+  countPodiumRows,
+  isScopeAllowed,
+  resolveScope,
+  scopes,
+  segments,
+  type Scope,
+  type Segment,
+} from '../../domain/boards';
 import {useLiveBoard} from '../../hooks/useLiveBoard';
 import {BoardAgeBanner} from './components/BoardAgeBanner';
 import {BoardList} from './components/BoardList';
@@ -39,11 +47,22 @@ export function LeaderboardScreen() {
     <Screen>
       <ScreenHeader
         title={t('common.tabs.Leaderboard')}
-        subtitle={t(segment === 'students' ? 'leaderboard.studentScore' : 'leaderboard.groupScore')}
-        actions={feedStatus === 'live' && <Tag tone="accent" icon={Flash} label={t('leaderboard.live')} />}>
+        subtitle={t(
+          segment === 'students'
+            ? 'leaderboard.studentScore'
+            : 'leaderboard.groupScore',
+        )}
+        actions={
+          feedStatus === 'live' && (
+            <Tag tone="accent" icon={Flash} label={t('leaderboard.live')} />
+          )
+        }>
         <SegmentedControl
           surface="card"
-          options={segments.map(value => ({value, label: t(`leaderboard.segments.${value}`)}))}
+          options={segments.map(value => ({
+            value,
+            label: t(`leaderboard.segments.${value}`),
+          }))}
           value={segment}
           onChange={setSegment}
         />
@@ -68,11 +87,22 @@ export function LeaderboardScreen() {
         </ChipRow>
         <BoardAgeBanner query={boardQuery} status={feedStatus} />
         <QueryContent query={boardQuery} skeleton={skeleton}>
-          {() => <Podium rows={rows.slice(0, podiumRowCount)} segment={segment} ownId={ownId} />}
+          {() => (
+            <Podium
+              rows={rows.slice(0, podiumRowCount)}
+              segment={segment}
+              ownId={ownId}
+            />
+          )}
         </QueryContent>
       </BoardList>
       {board?.ownRow && (
-        <PinnedRow row={board.ownRow} nextRank={board.nextRank} segment={segment} onHeightChange={setPinnedRowHeight} />
+        <PinnedRow
+          row={board.ownRow}
+          nextRank={board.nextRank}
+          segment={segment}
+          onHeightChange={setPinnedRowHeight}
+        />
       )}
     </Screen>
   );

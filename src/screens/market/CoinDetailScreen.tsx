@@ -34,7 +34,12 @@ export function CoinDetailScreen({route}: ScreenProps<'CoinDetail'>) {
   const ratesQuery = useMarketRates();
   return (
     <Screen>
-      <ScreenHeader hasBackButton title={getClub(clubId).symbol} subtitle={getClubName(clubId)} actions={<CoinIcon clubId={clubId} />} />
+      <ScreenHeader
+        hasBackButton
+        title={getClub(clubId).symbol}
+        subtitle={getClubName(clubId)}
+        actions={<CoinIcon clubId={clubId} />}
+      />
       <ScreenScrollView onRefresh={ratesQuery.refetch}>
         <MarketBanner query={ratesQuery} />
         <QueryContent query={ratesQuery} skeleton={skeleton}>
@@ -48,7 +53,10 @@ export function CoinDetailScreen({route}: ScreenProps<'CoinDetail'>) {
   );
 }
 
-type CoinDetailProps = {coin: Schemas['ClubRate']; market: Schemas['MarketRates']};
+type CoinDetailProps = {
+  coin: Schemas['ClubRate'];
+  market: Schemas['MarketRates'];
+};
 
 function CoinDetail({coin, market}: CoinDetailProps) {
   const {t} = useTranslation();

@@ -13,15 +13,29 @@ export function ExchangeHistoryScreen() {
   const exchangesQuery = useExchanges();
   return (
     <Screen>
-      <ScreenHeader hasBackButton title={t('market.history')} subtitle={t('market.historySubtitle')} />
+      <ScreenHeader
+        hasBackButton
+        title={t('market.history')}
+        subtitle={t('market.historySubtitle')}
+      />
       <CardList
         items={exchangesQuery.data ?? []}
         getKey={exchange => exchange.id}
         renderRow={exchange => <ExchangeRow exchange={exchange} />}
-        header={<CachedDataBanner query={exchangesQuery} offlineMessage={t('common.offlineTitle')} />}
+        header={
+          <CachedDataBanner
+            query={exchangesQuery}
+            offlineMessage={t('common.offlineTitle')}
+          />
+        }
         placeholder={
           <QueryContent query={exchangesQuery}>
-            {() => <EmptyState title={t('market.historyEmptyTitle')} message={t('market.historyEmptyMessage')} />}
+            {() => (
+              <EmptyState
+                title={t('market.historyEmptyTitle')}
+                message={t('market.historyEmptyMessage')}
+              />
+            )}
           </QueryContent>
         }
         pagedQuery={exchangesQuery}

@@ -46,9 +46,16 @@ export function MarketScreen() {
       <ScreenHeader
         title={t('common.tabs.Market')}
         subtitle={getSubtitle()}
-        actions={<IconButton icon={Clock} label={t('market.history')} onPress={() => navigation.navigate('ExchangeHistory')} />}
+        actions={
+          <IconButton
+            icon={Clock}
+            label={t('market.history')}
+            onPress={() => navigation.navigate('ExchangeHistory')}
+          />
+        }
       />
-      <ScreenScrollView onRefresh={() => Promise.all([ratesQuery.refetch(), requestSync()])}>
+      <ScreenScrollView
+        onRefresh={() => Promise.all([ratesQuery.refetch(), requestSync()])}>
         <MarketBanner query={ratesQuery} />
         <QueryContent query={ratesQuery} skeleton={skeleton}>
           {market => <CoinList market={market} />}
@@ -67,7 +74,11 @@ function CoinList({market}: {market: Schemas['MarketRates']}) {
       {ownCoin && <OwnCoinCard coin={ownCoin} market={market} />}
       <SectionHeader title={t('market.otherClubs')} />
       <RowGroup>
-        {market.items.filter(coin => coin !== ownCoin).map(coin => <CoinRow key={coin.clubId} coin={coin} />)}
+        {market.items
+          .filter(coin => coin !== ownCoin)
+          .map(coin => (
+            <CoinRow key={coin.clubId} coin={coin} />
+          ))}
       </RowGroup>
     </>
   );

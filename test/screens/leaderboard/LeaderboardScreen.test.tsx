@@ -5,16 +5,40 @@ import {refuseRequest} from '../../../dev/inMemoryApi/refuseRequest';
 import type {Schemas} from '../../../src/services/apiTypes';
 import {getLatestSocket} from '../../support/FakeSocket';
 import {recordTextRenders} from '../../support/recordTextRenders';
-import {advanceTime, renderApp, setForeground, setOnline} from '../../support/renderApp';
+import {
+  advanceTime,
+  renderApp,
+  setForeground,
+  setOnline,
+} from '../../support/renderApp';
 import {pressControl} from '../../support/userActions';
 
-const NAMES = ['Hana', 'Yusuf', 'Bilal', 'Safiya', 'Idris', 'Maryam', 'Zaid', 'Amina'];
+const NAMES = [
+  'Hana',
+  'Yusuf',
+  'Bilal',
+  'Safiya',
+  'Idris',
+  'Maryam',
+  'Zaid',
+  'Amina',
+];
 
 function buildRow(name: string, index: number): Schemas['BoardRow'] {
-  return {id: name, index, rank: index + 1, name, score: `${90 - index}.0000`, clubId: 2};
+  return {
+    id: name,
+    index,
+    rank: index + 1,
+    name,
+    score: `${90 - index}.0000`,
+    clubId: 2,
+  };
 }
 
-const summary = {ownRow: buildRow('Amina', 7), nextRank: {rank: 7, scoreGap: '1.0000'}};
+const summary = {
+  ownRow: buildRow('Amina', 7),
+  nextRank: {rank: 7, scoreGap: '1.0000'},
+};
 
 async function openLeaderboard(rows = NAMES.map(buildRow)) {
   const api = new InMemoryApi();
@@ -25,8 +49,16 @@ async function openLeaderboard(rows = NAMES.map(buildRow)) {
 }
 
 async function pushRows(changedRows: Schemas['BoardRow'][]) {
-  const update = {...summary, segment: 'students', scope: 'school', rowCount: NAMES.length, changedRows};
-  await act(async () => getLatestSocket().receiveEvent('board', JSON.parse(JSON.stringify(update))));
+  const update = {
+    ...summary,
+    segment: 'students',
+    scope: 'school',
+    rowCount: NAMES.length,
+    changedRows,
+  };
+  await act(async () =>
+    getLatestSocket().receiveEvent('board', JSON.parse(JSON.stringify(update))),
+  );
   await advanceTime(100);
 }
 
@@ -56,11 +88,16 @@ describe('board', () => {
   it('pins the own row with the gap to the next rank', async () => {
     await openLeaderboard();
 
-    expect(screen.getByLabelText('Rank 8, You, 83.0000, 1.0000 behind rank 7')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Rank 8, You, 83.0000, 1.0000 behind rank 7'),
+    ).toBeOnTheScreen();
   });
 
   it('shows two tied rows on the podium with one rank', async () => {
-    await openLeaderboard([buildRow('Hana', 0), {...buildRow('Yusuf', 0), index: 1}]);
+    await openLeaderboard([
+      buildRow('Hana', 0),
+      {...buildRow('Yusuf', 0), index: 1},
+    ]);
 
     expect(screen.getAllByLabelText(/^Rank 1,/)).toHaveLength(2);
   });
@@ -85,7 +122,10 @@ describe('board', () => {
     await pressControl('tab', 'Schools');
 
     expect(screen.getByRole('button', {name: 'My school'})).toBeDisabled();
-    expect(api.listRequests('GET /leaderboard').at(-1)?.query).toEqual({segment: 'schools', scope: 'institution'});
+    expect(api.listRequests('GET /leaderboard').at(-1)?.query).toEqual({
+      segment: 'schools',
+      scope: 'institution',
+    });
   });
 
   it('shows the cached rows and their age offline', async () => {
@@ -115,9 +155,14 @@ describe('live feed', () => {
   });
 
   it('re-renders only the changed rows', async () => {
-    const texts = await recordTextRenders(() => pushRows([buildRow('Maryam', 4), buildRow('Idris', 5)]));
+    const texts = await recordTextRenders(() =>
+      pushRows([buildRow('Maryam', 4), buildRow('Idris', 5)]),
+    );
 
-    expect(texts.filter(text => [...NAMES, 'You'].includes(text))).toEqual(['Maryam', 'Idris']);
+    expect(texts.filter(text => [...NAMES, 'You'].includes(text))).toEqual([
+      'Maryam',
+      'Idris',
+    ]);
   });
 
   it('watches another board on the same connection', async () => {
@@ -125,7 +170,10 @@ describe('live feed', () => {
 
     await pressControl('tab', 'Clubs');
 
-    expect(socket.sentEvents.at(-1)).toEqual(['watch', {segment: 'clubs', scope: 'school'}]);
+    expect(socket.sentEvents.at(-1)).toEqual([
+      'watch',
+      {segment: 'clubs', scope: 'school'},
+    ]);
   });
 
   it('polls every 10 seconds after the socket dropped', async () => {
@@ -156,7 +204,9 @@ describe('live feed', () => {
 
     await dropSocket();
 
-    expect(await screen.findByText('Ask your administrator to enrol you')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Ask your administrator to enrol you'),
+    ).toBeOnTheScreen();
   });
 
   it('disconnects on another tab', async () => {

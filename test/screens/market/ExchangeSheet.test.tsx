@@ -47,7 +47,9 @@ describe('amount', () => {
 
     await enterText('Coins to exchange', '10');
 
-    expect(screen.getByRole('button', {name: 'Confirm exchange'})).toBeDisabled();
+    expect(
+      screen.getByRole('button', {name: 'Confirm exchange'}),
+    ).toBeDisabled();
   });
 
   it('explains how to earn coins when the balance is below the minimum', async () => {
@@ -57,7 +59,9 @@ describe('amount', () => {
 
     await pressButton('Exchange');
 
-    expect(screen.getByText('You need at least 10 ARTS to exchange')).toBeOnTheScreen();
+    expect(
+      screen.getByText('You need at least 10 ARTS to exchange'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -75,7 +79,9 @@ describe('countdown', () => {
   it('re-renders only itself', async () => {
     await openQuote();
 
-    expect(await recordTextRenders(() => advanceTime(3000))).toEqual(['Rate held for 27 s']);
+    expect(await recordTextRenders(() => advanceTime(3000))).toEqual([
+      'Rate held for 27 s',
+    ]);
   });
 });
 
@@ -86,7 +92,10 @@ describe('confirmation', () => {
     await pressButton('Confirm exchange');
 
     expect(screen.getByText('+12.0000')).toBeOnTheScreen();
-    expect(getStoredWallet()).toMatchObject({clubCoins: 0, skillCoins: '12.0000'});
+    expect(getStoredWallet()).toMatchObject({
+      clubCoins: 0,
+      skillCoins: '12.0000',
+    });
   });
 
   it('re-quotes an expired quote, shows what changed and waits', async () => {
@@ -96,7 +105,11 @@ describe('confirmation', () => {
 
     await pressButton('Confirm exchange');
 
-    expect(screen.getByText('The rate went from 0.1200 to 0.1100, so you receive 11.0000 instead of 12.0000.')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'The rate went from 0.1200 to 0.1100, so you receive 11.0000 instead of 12.0000.',
+      ),
+    ).toBeOnTheScreen();
     expect(api.state.market.exchanges).toEqual([]);
   });
 
@@ -138,7 +151,9 @@ describe('confirmation', () => {
     Object.assign(api.handlers, marketHandlers);
     await pressButton('Retry');
 
-    const quoteIds = api.listRequests('POST /exchange').map(({body}) => body.quoteId);
+    const quoteIds = api
+      .listRequests('POST /exchange')
+      .map(({body}) => body.quoteId);
     expect(quoteIds).toEqual(['quote-0', 'quote-0', 'quote-0']);
     expect(screen.getByText('+12.0000')).toBeOnTheScreen();
   });
@@ -148,7 +163,9 @@ describe('confirmation', () => {
 
     await setOnline(api, false);
 
-    expect(screen.getByRole('button', {name: 'Confirm exchange'})).toBeDisabled();
+    expect(
+      screen.getByRole('button', {name: 'Confirm exchange'}),
+    ).toBeDisabled();
   });
 });
 

@@ -10,7 +10,9 @@ describe('Market', () => {
   it('lists nine coins with their rate and 24-hour change', async () => {
     await openMarket();
 
-    expect(screen.getAllByRole('button', {name: /0\.1200, Up 20\.0% in 24 hours/})).toHaveLength(9);
+    expect(
+      screen.getAllByRole('button', {name: /0\.1200, Up 20\.0% in 24 hours/}),
+    ).toHaveLength(9);
   });
 
   it("highlights the wallet's club with its balance", async () => {
@@ -18,7 +20,9 @@ describe('Market', () => {
       api.state.sync.wallet.clubId = 4;
     });
 
-    expect(screen.getByRole('button', {name: /^KITB/})).toHaveTextContent(/Your club/);
+    expect(screen.getByRole('button', {name: /^KITB/})).toHaveTextContent(
+      /Your club/,
+    );
     expect(screen.getByText('100 KITB')).toBeOnTheScreen();
   });
 
@@ -29,7 +33,9 @@ describe('Market', () => {
     api.state.market.rate = '0.0900';
     await advanceTime(16 * 60_000);
 
-    expect(screen.getByRole('button', {name: /^ARTS.*0\.0900, Down 10\.0%/})).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: /^ARTS.*0\.0900, Down 10\.0%/}),
+    ).toBeOnTheScreen();
   });
 
   it('disables Exchange offline and shows the age of the cached rates', async () => {
@@ -57,12 +63,15 @@ describe('Market', () => {
     });
 
     expect(screen.getByRole('button', {name: 'Exchange'})).toBeDisabled();
-    expect(screen.getByText('Exchange closed when Ramadan ended')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Exchange closed when Ramadan ended'),
+    ).toBeOnTheScreen();
   });
 
   it('loads the rates on Retry after a failure', async () => {
     const {handlers} = await openMarket(api => {
-      api.handlers['GET /market/rates'] = () => refuseRequest(500, 'internal_error');
+      api.handlers['GET /market/rates'] = () =>
+        refuseRequest(500, 'internal_error');
     });
     await advanceTime(2000);
 
@@ -85,7 +94,9 @@ describe('coin detail', () => {
   });
 
   it("explains the rate by the club's activity", () => {
-    expect(screen.getByText(/more active than the average club/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/more active than the average club/),
+    ).toBeOnTheScreen();
   });
 
   it('reads out the tick that is touched', () => {
@@ -94,11 +105,15 @@ describe('coin detail', () => {
 
     fireEvent(chart, 'responderMove', {nativeEvent: {locationX: 95}});
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({text: 'Rate at 14:00, 0.1300'});
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+      text: 'Rate at 14:00, 0.1300',
+    });
   });
 
   it('lets a screen reader step to earlier ticks', () => {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
+    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'decrement'},
+    });
 
     expect(screen.getByText('Rate at 13:00')).toBeOnTheScreen();
   });

@@ -7,10 +7,26 @@ import type {FeedStatus} from '../../../hooks/useLiveBoard';
 import {formatTimestamp} from '../../../i18n/dates';
 
 /** Shows the age of a board that the socket is not keeping current. */
-export function BoardAgeBanner({query, status}: {query: UseQueryResult; status: FeedStatus}) {
+export function BoardAgeBanner({
+  query,
+  status,
+}: {
+  query: UseQueryResult;
+  status: FeedStatus;
+}) {
   const {t} = useTranslation();
   if (status === 'polling' && query.isSuccess) {
-    return <Banner tone="info" icon={Clock} message={t('common.lastUpdated', {time: formatTimestamp(query.dataUpdatedAt)})} />;
+    return (
+      <Banner
+        tone="info"
+        icon={Clock}
+        message={t('common.lastUpdated', {
+          time: formatTimestamp(query.dataUpdatedAt),
+        })}
+      />
+    );
   }
-  return <CachedDataBanner query={query} offlineMessage={t('common.offlineTitle')} />;
+  return (
+    <CachedDataBanner query={query} offlineMessage={t('common.offlineTitle')} />
+  );
 }

@@ -17,7 +17,14 @@ type BoardListProps = PropsWithChildren<{
 }>;
 
 /** `children` scroll above the rows. A FlatList keeps each row's view, so that it can slide. */
-export function BoardList({rows, segment, ownId, coveredHeight, onRefresh, children}: BoardListProps) {
+export function BoardList({
+  rows,
+  segment,
+  ownId,
+  coveredHeight,
+  onRefresh,
+  children,
+}: BoardListProps) {
   const paddingBottom = useBottomInset() + coveredHeight;
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -25,10 +32,18 @@ export function BoardList({rows, segment, ownId, coveredHeight, onRefresh, child
       data={rows}
       keyExtractor={row => row.id}
       renderItem={({item, index}) => (
-        <BoardRow row={item} segment={segment} isOwn={item.id === ownId} isFirst={index === 0} isLast={index === rows.length - 1} />
+        <BoardRow
+          row={item}
+          segment={segment}
+          isOwn={item.id === ownId}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        />
       )}
       itemLayoutAnimation={LinearTransition}
-      ListHeaderComponent={<View className="gap-2 px-5 pb-3 pt-2.5">{children}</View>}
+      ListHeaderComponent={
+        <View className="gap-2 px-5 pb-3 pt-2.5">{children}</View>
+      }
       refreshControl={refreshControl}
       contentContainerStyle={{paddingBottom}}
     />

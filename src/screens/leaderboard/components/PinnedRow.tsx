@@ -17,13 +17,21 @@ type PinnedRowProps = {
 };
 
 /** The student's own row, or that of their club, school or institution, above the tab bar. */
-export const PinnedRow = memo(function PinnedRowView({row, nextRank, segment, onHeightChange}: PinnedRowProps) {
+export const PinnedRow = memo(function PinnedRowView({
+  row,
+  nextRank,
+  segment,
+  onHeightChange,
+}: PinnedRowProps) {
   const {t} = useTranslation();
   const bottom = useBottomInset();
   const {name, score} = useRowTexts(row, segment);
   const title = segment === 'students' ? t('leaderboard.you') : name;
   const detail = nextRank
-    ? t('leaderboard.behind', {gap: formatScore(nextRank.scoreGap, segment), rank: nextRank.rank})
+    ? t('leaderboard.behind', {
+        gap: formatScore(nextRank.scoreGap, segment),
+        rank: nextRank.rank,
+      })
     : t(Number(row.score) > 0 ? 'leaderboard.leading' : 'leaderboard.noScore');
   return (
     <View
@@ -31,11 +39,19 @@ export const PinnedRow = memo(function PinnedRowView({row, nextRank, segment, on
       className="absolute inset-x-5 pb-2 pt-3"
       style={{bottom}}
       onLayout={({nativeEvent}) => onHeightChange(nativeEvent.layout.height)}>
-      <View className="rounded-3xl bg-accent pe-[17px] ps-[13px]" style={shadows.floating}>
+      <View
+        className="rounded-3xl bg-accent pe-[17px] ps-[13px]"
+        style={shadows.floating}>
         <RowContent
           isOnAccent
           rank={row.rank}
-          avatar={<RowAvatar row={row} segment={segment} backgroundColor={fixedColors.white} />}
+          avatar={
+            <RowAvatar
+              row={row}
+              segment={segment}
+              backgroundColor={fixedColors.white}
+            />
+          }
           name={title}
           detail={detail}
           score={score}

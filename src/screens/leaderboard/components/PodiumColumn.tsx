@@ -16,8 +16,15 @@ const HEIGHT_STEP = 14;
 /** The height follows the rank and not the row index, so tied rows are level. */
 function Pedestal({rank}: {rank: number}) {
   return (
-    <View className="mt-1.5 items-center justify-center self-stretch rounded-t-2xl bg-white/15" style={{height: FIRST_RANK_HEIGHT - (rank - 1) * HEIGHT_STEP}}>
-      <AppText variant="title" color={rank === 1 ? 'gold' : 'white'} allowFontScaling={false}>{rank}</AppText>
+    <View
+      className="mt-1.5 items-center justify-center self-stretch rounded-t-2xl bg-white/15"
+      style={{height: FIRST_RANK_HEIGHT - (rank - 1) * HEIGHT_STEP}}>
+      <AppText
+        variant="title"
+        color={rank === 1 ? 'gold' : 'white'}
+        allowFontScaling={false}>
+        {rank}
+      </AppText>
     </View>
   );
 }
@@ -31,21 +38,48 @@ export function EmptyPodiumColumn({rank}: {rank: number}) {
   );
 }
 
-type PodiumColumnProps = {row: Schemas['BoardRow']; segment: Segment; isOwn: boolean};
+type PodiumColumnProps = {
+  row: Schemas['BoardRow'];
+  segment: Segment;
+  isOwn: boolean;
+};
 
-export const PodiumColumn = memo(function PodiumColumnView({row, segment, isOwn}: PodiumColumnProps) {
+export const PodiumColumn = memo(function PodiumColumnView({
+  row,
+  segment,
+  isOwn,
+}: PodiumColumnProps) {
   const {name, score, accessibilityLabel} = useRowTexts(row, segment);
   const isFirst = row.rank === 1;
   return (
-    <View accessible aria-label={accessibilityLabel} testID={`board-row-${row.index}`} className="items-center">
+    <View
+      accessible
+      aria-label={accessibilityLabel}
+      testID={`board-row-${row.index}`}
+      className="items-center">
       {isFirst && <Icon glyph={Crown} size={22} color="gold" />}
-      <View className={clsx('rounded-full border-2 p-0.5', isOwn ? 'border-accent' : 'border-transparent')}>
+      <View
+        className={clsx(
+          'rounded-full border-2 p-0.5',
+          isOwn ? 'border-accent' : 'border-transparent',
+        )}>
         <RowAvatar row={row} segment={segment} size={isFirst ? 56 : 46} />
       </View>
-      <AppText variant={segment === 'students' ? 'label' : 'captionStrong'} color="white" numberOfLines={3} maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE} className="self-stretch text-center">
+      <AppText
+        variant={segment === 'students' ? 'label' : 'captionStrong'}
+        color="white"
+        numberOfLines={3}
+        maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+        className="self-stretch text-center">
         {name}
       </AppText>
-      <AppText variant="caption" color="heroMuted" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE} className="mt-0.5">{score}</AppText>
+      <AppText
+        variant="caption"
+        color="heroMuted"
+        maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+        className="mt-0.5">
+        {score}
+      </AppText>
       <Pedestal rank={row.rank} />
     </View>
   );

@@ -9,13 +9,36 @@ import type {Schemas} from '../../../services/apiTypes';
 const schoolEmblem = {icon: Teacher, color: discColors.sky};
 const institutionEmblem = {icon: Bank, color: discColors.cream};
 
-type RowAvatarProps = {row: Schemas['BoardRow']; segment: Segment; size?: number; backgroundColor?: string};
+type RowAvatarProps = {
+  row: Schemas['BoardRow'];
+  segment: Segment;
+  size?: number;
+  backgroundColor?: string;
+};
 
-export function RowAvatar({row, segment, size = 40, backgroundColor}: RowAvatarProps) {
+export function RowAvatar({
+  row,
+  segment,
+  size = 40,
+  backgroundColor,
+}: RowAvatarProps) {
   if (segment === 'students') {
-    return <Avatar name={row.name} clubId={row.clubId} size={size} backgroundColor={backgroundColor} />;
+    return (
+      <Avatar
+        name={row.name}
+        clubId={row.clubId}
+        size={size}
+        backgroundColor={backgroundColor}
+      />
+    );
   }
   const emblem = segment === 'schools' ? schoolEmblem : institutionEmblem;
   const {icon, color} = row.clubId ? getClub(row.clubId) : emblem;
-  return <IconDisc icon={icon} size={size} backgroundColor={backgroundColor ?? color} />;
+  return (
+    <IconDisc
+      icon={icon}
+      size={size}
+      backgroundColor={backgroundColor ?? color}
+    />
+  );
 }

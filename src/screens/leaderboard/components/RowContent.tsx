@@ -15,19 +15,43 @@ type RowContentProps = {
   isOnAccent?: boolean;
 };
 
-export function RowContent({rank, avatar, name, detail, score, accessibilityLabel, isOnAccent = false}: RowContentProps) {
+export function RowContent({
+  rank,
+  avatar,
+  name,
+  detail,
+  score,
+  accessibilityLabel,
+  isOnAccent = false,
+}: RowContentProps) {
   const {fontScale} = useWindowDimensions();
   const color = isOnAccent ? 'ink' : 'foreground';
   return (
-    <View accessible aria-label={accessibilityLabel} className="min-h-[60px] flex-row items-center gap-2.5 py-2">
-      <AppText variant="label" color={color} className="min-w-6 text-center">{rank}</AppText>
+    <View
+      accessible
+      aria-label={accessibilityLabel}
+      className="min-h-[60px] flex-row items-center gap-2.5 py-2">
+      <AppText variant="label" color={color} className="min-w-6 text-center">
+        {rank}
+      </AppText>
       {avatar}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View className="shrink grow" style={{flexBasis: MIN_NAME_WIDTH * fontScale}}>
-          <AppText variant="label" color={color} numberOfLines={2}>{name}</AppText>
-          <AppText variant="caption" color={isOnAccent ? 'ink' : 'muted'} numberOfLines={isOnAccent ? 2 : 1}>{detail}</AppText>
+        <View
+          className="shrink grow"
+          style={{flexBasis: MIN_NAME_WIDTH * fontScale}}>
+          <AppText variant="label" color={color} numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={isOnAccent ? 'ink' : 'muted'}
+            numberOfLines={isOnAccent ? 2 : 1}>
+            {detail}
+          </AppText>
         </View>
-        <AppText variant="label" color={color}>{score}</AppText>
+        <AppText variant="label" color={color}>
+          {score}
+        </AppText>
       </View>
     </View>
   );

@@ -8,11 +8,17 @@ export function useRowTexts(row: Schemas['BoardRow'], segment: Segment) {
   const clubName = row.clubId ? getClubName(row.clubId) : '';
   const name = segment === 'clubs' ? clubName : row.name;
   const score = formatScore(row.score, segment);
-  const members = row.memberCount ? t('leaderboard.members', {count: row.memberCount}) : null;
+  const members = row.memberCount
+    ? t('leaderboard.members', {count: row.memberCount})
+    : null;
   return {
     name,
     score,
     detail: row.institutionName ?? members ?? clubName,
-    accessibilityLabel: t('leaderboard.rowLabel', {rank: row.rank, name, score}),
+    accessibilityLabel: t('leaderboard.rowLabel', {
+      rank: row.rank,
+      name,
+      score,
+    }),
   };
 }

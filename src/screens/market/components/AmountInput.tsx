@@ -8,11 +8,20 @@ import {listAmountPresets} from '../../../domain/exchangeAmount';
 import type {ExchangeFormState} from '../hooks/useExchangeForm';
 import {AmountPanel} from './AmountPanel';
 
-export function AmountInput({clubId, form}: {clubId: number; form: ExchangeFormState}) {
+export function AmountInput({
+  clubId,
+  form,
+}: {
+  clubId: number;
+  form: ExchangeFormState;
+}) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const {amountError, limits} = form;
-  const errorText = amountError && amountError !== 'empty' ? t(`market.amountErrors.${amountError}`, limits) : '';
+  const errorText =
+    amountError && amountError !== 'empty'
+      ? t(`market.amountErrors.${amountError}`, limits)
+      : '';
   const focusBorder = isFocused ? 'border-focus' : undefined;
   return (
     <View>
@@ -35,14 +44,20 @@ export function AmountInput({clubId, form}: {clubId: number; form: ExchangeFormS
           style={styles.input}
         />
       </AmountPanel>
-      <AppText aria-live="polite" variant="caption" color="error" className="min-h-5 px-4 pt-0.5">
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color="error"
+        className="min-h-5 px-4 pt-0.5">
         {errorText}
       </AppText>
       <View className="flex-row flex-wrap gap-x-1.5">
         {listAmountPresets(limits).map(({kind, amount, isAllowed}) => (
           <Chip
             key={`${kind}-${amount}`}
-            label={kind === 'fixed' ? String(amount) : t(`market.presets.${kind}`)}
+            label={
+              kind === 'fixed' ? String(amount) : t(`market.presets.${kind}`)
+            }
             isSelected={amount === form.amount}
             isDisabled={!isAllowed || form.isLocked}
             onPress={() => form.changeAmount(String(amount))}

@@ -9,14 +9,21 @@ import {CHART_INSET} from './RateChart';
 
 function AxisLabels({labels}: {labels: string[]}) {
   return labels.map((label, index) => (
-    <AppText key={index} variant="caption" color="heroMuted" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
+    <AppText
+      key={index}
+      variant="caption"
+      color="heroMuted"
+      maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
       {label}
     </AppText>
   ));
 }
 
 /** Grid lines and labels around the chart in `children`. */
-export function ChartAxes({coin, children}: PropsWithChildren<{coin: Schemas['ClubRate']}>) {
+export function ChartAxes({
+  coin,
+  children,
+}: PropsWithChildren<{coin: Schemas['ClubRate']}>) {
   const rateLabels = listRateAxisLabels(coin);
   return (
     <View className="flex-row gap-1" style={styles.leftToRight}>
@@ -25,13 +32,21 @@ export function ChartAxes({coin, children}: PropsWithChildren<{coin: Schemas['Cl
       </View>
       <View className="flex-1">
         <View>
-          <View className="absolute inset-0 justify-between" style={styles.grid}>
-            {rateLabels.map((_, index) => <View key={index} className="h-px bg-white/15" />)}
+          <View
+            className="absolute inset-0 justify-between"
+            style={styles.grid}>
+            {rateLabels.map((_, index) => (
+              <View key={index} className="h-px bg-white/15" />
+            ))}
           </View>
           {children}
         </View>
         <View className="h-6 flex-row items-end justify-between">
-          <AxisLabels labels={listTimeAxisValues(coin.ticks).map(time => formatDate(time, 'time'))} />
+          <AxisLabels
+            labels={listTimeAxisValues(coin.ticks).map(time =>
+              formatDate(time, 'time'),
+            )}
+          />
         </View>
       </View>
     </View>

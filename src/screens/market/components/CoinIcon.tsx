@@ -7,7 +7,13 @@ import {fixedColors} from '../../../constants/theme';
 const skillCoin = {icon: Moon, color: fixedColors.gold};
 
 /** A club's coin, or the Skill Coin when `clubId` is omitted. */
-export function CoinIcon({clubId, size = 44}: {clubId?: number; size?: number}) {
+export function CoinIcon({
+  clubId,
+  size = 44,
+}: {
+  clubId?: number;
+  size?: number;
+}) {
   const {icon, color} = clubId ? getClub(clubId) : skillCoin;
   return (
     <View>

@@ -15,12 +15,18 @@ export function CoinRow({coin}: {coin: Schemas['ClubRate']}) {
   const {fontScale} = useWindowDimensions();
   const {color} = trendStyles[getRateChange(coin.ticks).trend];
   return (
-    <CoinLink coin={coin} className="min-h-[72px] flex-row items-center gap-2.5 py-2.5">
+    <CoinLink
+      coin={coin}
+      className="min-h-[72px] flex-row items-center gap-2.5 py-2.5">
       <CoinIcon clubId={coin.clubId} />
       <View className="flex-1 flex-row flex-wrap items-center">
-        <View className="grow-[4]" style={{flexBasis: MIN_NAME_WIDTH * fontScale}}>
+        <View
+          className="grow-[4]"
+          style={{flexBasis: MIN_NAME_WIDTH * fontScale}}>
           <AppText variant="label">{coin.coinSymbol}</AppText>
-          <AppText variant="caption" color="muted">{getClubName(coin.clubId)}</AppText>
+          <AppText variant="caption" color="muted">
+            {getClubName(coin.clubId)}
+          </AppText>
         </View>
         <View className="w-14 grow">
           <RateChart ticks={coin.ticks} height={36} color={color} isSparkline />

@@ -9,7 +9,10 @@ import type {Schemas} from '../../../services/apiTypes';
 import {useOwnCoin} from '../hooks/useOwnCoin';
 import {ExchangeSheet} from './ExchangeSheet';
 
-type ExchangeBarProps = {coin: Schemas['ClubRate']; market: Schemas['MarketRates']};
+type ExchangeBarProps = {
+  coin: Schemas['ClubRate'];
+  market: Schemas['MarketRates'];
+};
 
 /** The student's balance and the button that opens the Exchange sheet, for a hero card. */
 export function ExchangeBar({coin, market}: ExchangeBarProps) {
@@ -20,7 +23,9 @@ export function ExchangeBar({coin, market}: ExchangeBarProps) {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <View accessible>
-        <AppText variant="caption" color="heroMuted">{t('market.youHave')}</AppText>
+        <AppText variant="caption" color="heroMuted">
+          {t('market.youHave')}
+        </AppText>
         <AppText variant="heading" color="white">
           {t('market.coinAmount', {amount: balance, symbol: coin.coinSymbol})}
         </AppText>
@@ -33,7 +38,11 @@ export function ExchangeBar({coin, market}: ExchangeBarProps) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ExchangeSheet coin={coin} limits={{minimum: market.minClubCoinsIn, balance}} onClose={() => setIsSheetOpen(false)} />
+        <ExchangeSheet
+          coin={coin}
+          limits={{minimum: market.minClubCoinsIn, balance}}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </View>
   );

@@ -17,7 +17,9 @@ export function ExchangeForm({coin, form}: ExchangeFormProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {quote} = form;
-  const confirmLabel = t(form.expiredQuote ? 'market.confirmAgain' : 'market.confirm');
+  const confirmLabel = t(
+    form.expiredQuote ? 'market.confirmAgain' : 'market.confirm',
+  );
   return (
     <>
       <AmountInput clubId={coin.clubId} form={form} />
@@ -27,13 +29,21 @@ export function ExchangeForm({coin, form}: ExchangeFormProps) {
             <SkeletonBlock className="h-7 w-28 rounded-full" />
           </Skeleton>
         ) : (
-          <AppText aria-live="polite" variant="display" color={quote ? 'foreground' : 'muted'}>
+          <AppText
+            aria-live="polite"
+            variant="display"
+            color={quote ? 'foreground' : 'muted'}>
             {quote?.skillCoinsOut ?? '0.0000'}
           </AppText>
         )}
       </AmountPanel>
       <View className="min-h-7 flex-row flex-wrap content-center items-center justify-between gap-2">
-        <AppText color="muted">{t('market.unitRate', {symbol: coin.coinSymbol, rate: quote?.rate ?? coin.rate})}</AppText>
+        <AppText color="muted">
+          {t('market.unitRate', {
+            symbol: coin.coinSymbol,
+            rate: quote?.rate ?? coin.rate,
+          })}
+        </AppText>
         {quote && <QuoteCountdown deadline={quote.deadline} />}
       </View>
       <ExchangeNotice form={form} />

@@ -11,7 +11,13 @@ export function ExchangeNotice({form}: {form: ExchangeFormState}) {
   const isOnline = useIsOnline();
   const {quote, expiredQuote} = form;
   if (form.isOutcomeUnknown) {
-    return <Banner icon={Danger} message={t('market.noAnswer')} detail={t('market.noAnswerDetail')} />;
+    return (
+      <Banner
+        icon={Danger}
+        message={t('market.noAnswer')}
+        detail={t('market.noAnswerDetail')}
+      />
+    );
   }
   if (!isOnline) {
     return <Banner icon={CloudCross} message={t('market.needsConnection')} />;
@@ -26,7 +32,18 @@ export function ExchangeNotice({form}: {form: ExchangeFormState}) {
             previousAmount: expiredQuote.skillCoinsOut,
             amount: quote.skillCoinsOut,
           });
-    return <Banner icon={Timer1} message={t('errors.quote_expired')} detail={detail} />;
+    return (
+      <Banner
+        icon={Timer1}
+        message={t('errors.quote_expired')}
+        detail={detail}
+      />
+    );
   }
-  return <ErrorBanner error={form.refusal ?? form.quoteError} onRetry={form.retryQuote} />;
+  return (
+    <ErrorBanner
+      error={form.refusal ?? form.quoteError}
+      onRetry={form.retryQuote}
+    />
+  );
 }

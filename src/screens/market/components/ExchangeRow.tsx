@@ -17,17 +17,31 @@ export function ExchangeRow({exchange}: {exchange: Schemas['Exchange']}) {
       <CoinIcon clubId={exchange.clubId} />
       <View className="flex-1 gap-0.5">
         <View className={LINE_CLASSES}>
-          <AppText variant="label">{t('market.coinAmount', {amount: exchange.clubCoinsIn, symbol})}</AppText>
+          <AppText variant="label">
+            {t('market.coinAmount', {amount: exchange.clubCoinsIn, symbol})}
+          </AppText>
           <View className="flex-row items-center gap-1.5">
-            <AppText variant="label" color="success">{t('market.received', {amount: exchange.skillCoinsOut})}</AppText>
+            <AppText variant="label" color="success">
+              {t('market.received', {amount: exchange.skillCoinsOut})}
+            </AppText>
             <CoinIcon size={20} />
           </View>
         </View>
         <View className={LINE_CLASSES}>
-          <AppText variant="caption" color="muted">{formatDate(exchange.at, 'dayMonthTime')}</AppText>
-          <AppText variant="caption" color="muted">{t('market.atRate', {rate: exchange.rate})}</AppText>
+          <AppText variant="caption" color="muted">
+            {formatDate(exchange.at, 'dayMonthTime')}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {t('market.atRate', {rate: exchange.rate})}
+          </AppText>
         </View>
-        {exchange.kind === 'club_change' && <Tag tone="info" label={t('market.clubChange')} className="mt-1 self-start" />}
+        {exchange.kind === 'club_change' && (
+          <Tag
+            tone="info"
+            label={t('market.clubChange')}
+            className="mt-1 self-start"
+          />
+        )}
       </View>
     </View>
   );

@@ -8,7 +8,11 @@ import {useExchangeForm} from '../hooks/useExchangeForm';
 import {ExchangeForm} from './ExchangeForm';
 import {ExchangeSuccess} from './ExchangeSuccess';
 
-type ExchangeSheetProps = {coin: Schemas['ClubRate']; limits: AmountLimits; onClose: () => void};
+type ExchangeSheetProps = {
+  coin: Schemas['ClubRate'];
+  limits: AmountLimits;
+  onClose: () => void;
+};
 
 export function ExchangeSheet({coin, limits, onClose}: ExchangeSheetProps) {
   const {t} = useTranslation();
@@ -21,7 +25,10 @@ export function ExchangeSheet({coin, limits, onClose}: ExchangeSheetProps) {
     if (limits.balance < limits.minimum && form.amountText === '') {
       const values = {minimum: limits.minimum, symbol: coin.coinSymbol};
       return (
-        <EmptyState isCompact title={t('market.tooFewCoinsTitle', values)} message={t('market.tooFewCoinsMessage')}>
+        <EmptyState
+          isCompact
+          title={t('market.tooFewCoinsTitle', values)}
+          message={t('market.tooFewCoinsMessage')}>
           <Button label={t('common.close')} onPress={onClose} />
         </EmptyState>
       );
@@ -30,7 +37,10 @@ export function ExchangeSheet({coin, limits, onClose}: ExchangeSheetProps) {
   }
 
   return (
-    <Sheet title={t('market.exchange')} isDismissible={!form.isConfirming} onClose={onClose}>
+    <Sheet
+      title={t('market.exchange')}
+      isDismissible={!form.isConfirming}
+      onClose={onClose}>
       {renderContent()}
     </Sheet>
   );

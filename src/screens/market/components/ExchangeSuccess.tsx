@@ -10,12 +10,22 @@ import type {Schemas} from '../../../services/apiTypes';
 import {CoinIcon} from './CoinIcon';
 import {Figure} from './Figure';
 
-type ExchangeSuccessProps = {result: Schemas['ExchangeResult']; onClose: () => void};
+type ExchangeSuccessProps = {
+  result: Schemas['ExchangeResult'];
+  onClose: () => void;
+};
 
-export function ExchangeSuccess({result: {exchange, wallet}, onClose}: ExchangeSuccessProps) {
+export function ExchangeSuccess({
+  result: {exchange, wallet},
+  onClose,
+}: ExchangeSuccessProps) {
   const {t} = useTranslation();
   const {symbol} = getClub(exchange.clubId);
-  const summary = t('market.exchanged', {amount: exchange.clubCoinsIn, symbol, rate: exchange.rate});
+  const summary = t('market.exchanged', {
+    amount: exchange.clubCoinsIn,
+    symbol,
+    rate: exchange.rate,
+  });
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(summary);
   }, [summary]);
@@ -28,10 +38,15 @@ export function ExchangeSuccess({result: {exchange, wallet}, onClose}: ExchangeS
         <AppText variant="display" color="white" className="mt-2 text-center">
           {t('market.received', {amount: exchange.skillCoinsOut})}
         </AppText>
-        <AppText color="heroMuted" className="text-center">{summary}</AppText>
+        <AppText color="heroMuted" className="text-center">
+          {summary}
+        </AppText>
       </HeroCard>
       <View className="flex-row flex-wrap gap-3 rounded-[20px] bg-inset p-4">
-        <Figure label={t('market.coinsLeft', {symbol})} value={String(wallet.clubCoins)} />
+        <Figure
+          label={t('market.coinsLeft', {symbol})}
+          value={String(wallet.clubCoins)}
+        />
         <Figure label={t('market.skillCoinsNow')} value={wallet.skillCoins} />
       </View>
       <Button label={t('common.done')} onPress={onClose} />

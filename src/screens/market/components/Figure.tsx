@@ -3,9 +3,14 @@ import {AppText} from '../../../components/AppText';
 
 export function Figure({label, value}: {label: string; value: string}) {
   return (
-    <View accessible aria-label={`${label}, ${value}`} className="grow items-center">
+    <View
+      accessible
+      aria-label={`${label}, ${value}`}
+      className="grow items-center">
       <AppText variant="heading">{value}</AppText>
-      <AppText variant="caption" color="muted">{label}</AppText>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
     </View>
   );
 }

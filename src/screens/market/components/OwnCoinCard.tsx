@@ -11,7 +11,10 @@ import {ExchangeBar} from './ExchangeBar';
 import {RateChange} from './RateChange';
 import {RateChart} from './RateChart';
 
-type OwnCoinCardProps = {coin: Schemas['ClubRate']; market: Schemas['MarketRates']};
+type OwnCoinCardProps = {
+  coin: Schemas['ClubRate'];
+  market: Schemas['MarketRates'];
+};
 
 export function OwnCoinCard({coin, market}: OwnCoinCardProps) {
   const {t} = useTranslation();
@@ -22,14 +25,20 @@ export function OwnCoinCard({coin, market}: OwnCoinCardProps) {
           <CoinIcon clubId={coin.clubId} />
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <AppText variant="label" color="white">{coin.coinSymbol}</AppText>
+              <AppText variant="label" color="white">
+                {coin.coinSymbol}
+              </AppText>
               <Tag tone="hero" label={t('market.yourClub')} />
             </View>
-            <AppText variant="caption" color="heroMuted">{getClubName(coin.clubId)}</AppText>
+            <AppText variant="caption" color="heroMuted">
+              {getClubName(coin.clubId)}
+            </AppText>
           </View>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-3">
-          <AppText variant="display" color="white">{coin.rate}</AppText>
+          <AppText variant="display" color="white">
+            {coin.rate}
+          </AppText>
           <RateChange ticks={coin.ticks} isOnHero />
         </View>
         <RateChart ticks={coin.ticks} height={80} color="accent" />

@@ -5,7 +5,9 @@ import {useClock} from '../../../hooks/useClock';
 
 export function QuoteCountdown({deadline}: {deadline: number}) {
   const {t} = useTranslation();
-  const seconds = useClock(now => Math.max(0, Math.ceil((deadline - now.getTime()) / 1000)));
+  const seconds = useClock(now =>
+    Math.max(0, Math.ceil((deadline - now.getTime()) / 1000)),
+  );
   return seconds > 0 ? (
     <Tag tone="info" icon={Timer1} label={t('market.rateHeld', {seconds})} />
   ) : (

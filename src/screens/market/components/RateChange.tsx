@@ -20,11 +20,17 @@ export function RateChange({ticks, isOnHero = false}: RateChangeProps) {
   const style = trendStyles[trend];
   const color = isOnHero ? style.heroColor : style.color;
   return (
-    <View accessible aria-label={t(`market.trend.${trend}`, {percent})} className="max-w-full flex-row items-center gap-1">
+    <View
+      accessible
+      aria-label={t(`market.trend.${trend}`, {percent})}
+      className="max-w-full flex-row items-center gap-1">
       <Svg width={10} height={10}>
         <Path d={style.path} fill={colors[color]} />
       </Svg>
-      <AppText variant={isOnHero ? 'label' : 'caption'} color={color} className="shrink">
+      <AppText
+        variant={isOnHero ? 'label' : 'caption'}
+        color={color}
+        className="shrink">
         {t(isOnHero ? 'market.percentInDay' : 'market.percent', {percent})}
       </AppText>
     </View>

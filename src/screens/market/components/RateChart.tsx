@@ -1,8 +1,20 @@
 import {useId, useMemo, useState} from 'react';
 import {View, type GestureResponderEvent} from 'react-native';
-import Svg, {Circle, Defs, Line, LinearGradient, Path, Stop} from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  Line,
+  LinearGradient,
+  Path,
+  Stop,
+} from 'react-native-svg';
 import type {ColorName} from '../../../constants/theme';
-import {buildAreaPath, buildLinePath, findNearestIndex, projectSamples} from '../../../domain/lineChart';
+import {
+  buildAreaPath,
+  buildLinePath,
+  findNearestIndex,
+  projectSamples,
+} from '../../../domain/lineChart';
 import type {RateTick} from '../../../domain/rates';
 import {useTheme} from '../../../hooks/useTheme';
 
@@ -19,16 +31,30 @@ type RateChartProps = {
   onSelect?: (index: number) => void;
 };
 
-export function RateChart({ticks, height, color, isSparkline = false, selectedIndex, onSelect}: RateChartProps) {
+export function RateChart({
+  ticks,
+  height,
+  color,
+  isSparkline = false,
+  selectedIndex,
+  onSelect,
+}: RateChartProps) {
   const {colors} = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
   const {points, linePath, areaPath} = useMemo(() => {
     const frame = {width, height, inset: CHART_INSET};
-    const samples = ticks.map(({at, rate}) => ({time: Date.parse(at), value: Number(rate)}));
+    const samples = ticks.map(({at, rate}) => ({
+      time: Date.parse(at),
+      value: Number(rate),
+    }));
     const projected = projectSamples(samples, frame);
     const line = buildLinePath(projected, frame);
-    return {points: projected, linePath: line, areaPath: buildAreaPath(line, frame)};
+    return {
+      points: projected,
+      linePath: line,
+      areaPath: buildAreaPath(line, frame),
+    };
   }, [ticks, width, height]);
   const marker = isSparkline ? undefined : points.at(selectedIndex ?? -1);
 
@@ -53,11 +79,33 @@ export function RateChart({ticks, height, color, isSparkline = false, selectedIn
               </LinearGradient>
             </Defs>
             {!isSparkline && <Path d={areaPath} fill={`url(#${gradientId})`} />}
-            <Path d={linePath} fill="none" stroke={colors[color]} strokeWidth={isSparkline ? 1.5 : 2} strokeLinecap="round" strokeLinejoin="round" />
+            <Path
+              d={linePath}
+              fill="none"
+              stroke={colors[color]}
+              strokeWidth={isSparkline ? 1.5 : 2}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
             {marker && selectedIndex !== undefined && (
-              <Line x1={marker.x} x2={marker.x} y1={0} y2={height} stroke={colors.white} strokeOpacity={0.6} strokeDasharray="3 4" />
+              <Line
+                x1={marker.x}
+                x2={marker.x}
+                y1={0}
+                y2={height}
+                stroke={colors.white}
+                strokeOpacity={0.6}
+                strokeDasharray="3 4"
+              />
             )}
-            {marker && <Circle cx={marker.x} cy={marker.y} r={4.5} fill={colors[color]} />}
+            {marker && (
+              <Circle
+                cx={marker.x}
+                cy={marker.y}
+                r={4.5}
+                fill={colors[color]}
+              />
+            )}
           </Svg>
         )}
       </View>

@@ -10,7 +10,10 @@ type RateExplanationProps = {coin: Schemas['ClubRate']; meanLogCount: number};
 
 export function RateExplanation({coin, meanLogCount}: RateExplanationProps) {
   const {t} = useTranslation();
-  const reason = meanLogCount === 0 ? 'idle' : getTrend(Number(coin.rate) - Number(coin.baseRate));
+  const reason =
+    meanLogCount === 0
+      ? 'idle'
+      : getTrend(Number(coin.rate) - Number(coin.baseRate));
   const bars = [
     {label: t('market.clubActivities'), value: coin.logCount},
     {label: t('market.averageActivities'), value: meanLogCount},
@@ -21,10 +24,18 @@ export function RateExplanation({coin, meanLogCount}: RateExplanationProps) {
       {bars.map(({label, value}) => (
         <View key={label} className="gap-1.5">
           <View accessible className="flex-row justify-between gap-3">
-            <AppText variant="caption" color="muted" className="shrink">{label}</AppText>
-            <AppText variant="captionStrong">{Number(value.toFixed(1))}</AppText>
+            <AppText variant="caption" color="muted" className="shrink">
+              {label}
+            </AppText>
+            <AppText variant="captionStrong">
+              {Number(value.toFixed(1))}
+            </AppText>
           </View>
-          <ProgressBar label={label} value={value} max={Math.max(coin.logCount, meanLogCount)} />
+          <ProgressBar
+            label={label}
+            value={value}
+            max={Math.max(coin.logCount, meanLogCount)}
+          />
         </View>
       ))}
     </Card>

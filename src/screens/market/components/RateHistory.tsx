@@ -15,23 +15,35 @@ export function RateHistory({coin}: {coin: Schemas['ClubRate']}) {
   const {t} = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const {ticks} = coin;
-  const selectedTick = selectedIndex === undefined ? undefined : ticks[selectedIndex];
+  const selectedTick =
+    selectedIndex === undefined ? undefined : ticks[selectedIndex];
   const rate = selectedTick?.rate ?? coin.rate;
-  const caption = selectedTick ? t('market.rateAt', {time: formatTimestamp(selectedTick.at)}) : t('market.latestRate');
+  const caption = selectedTick
+    ? t('market.rateAt', {time: formatTimestamp(selectedTick.at)})
+    : t('market.latestRate');
 
   function moveSelection({nativeEvent}: AccessibilityActionEvent) {
     const lastIndex = ticks.length - 1;
-    const step = nativeEvent.actionName === 'increment' ? TICKS_PER_HOUR : -TICKS_PER_HOUR;
-    setSelectedIndex(Math.min(Math.max((selectedIndex ?? lastIndex) + step, 0), lastIndex));
+    const step =
+      nativeEvent.actionName === 'increment' ? TICKS_PER_HOUR : -TICKS_PER_HOUR;
+    setSelectedIndex(
+      Math.min(Math.max((selectedIndex ?? lastIndex) + step, 0), lastIndex),
+    );
   }
 
   return (
     <View className="gap-3">
       <View>
-        <AppText variant="caption" color="heroMuted">{caption}</AppText>
+        <AppText variant="caption" color="heroMuted">
+          {caption}
+        </AppText>
         <View className="flex-row flex-wrap items-center gap-x-3">
-          <AppText variant="display" color="white">{rate}</AppText>
-          {(!selectedTick || selectedTick === ticks.at(-1)) && <RateChange ticks={ticks} isOnHero />}
+          <AppText variant="display" color="white">
+            {rate}
+          </AppText>
+          {(!selectedTick || selectedTick === ticks.at(-1)) && (
+            <RateChange ticks={ticks} isOnHero />
+          )}
         </View>
       </View>
       <View
@@ -42,7 +54,13 @@ export function RateHistory({coin}: {coin: Schemas['ClubRate']}) {
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
         onAccessibilityAction={moveSelection}>
         <ChartAxes coin={coin}>
-          <RateChart ticks={ticks} height={180} color="accent" selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
+          <RateChart
+            ticks={ticks}
+            height={180}
+            color="accent"
+            selectedIndex={selectedIndex}
+            onSelect={setSelectedIndex}
+          />
         </ChartAxes>
       </View>
       <AppText variant="caption" color="heroMuted" className="text-center">

@@ -1,12 +1,17 @@
 import {useState} from 'react';
-import {parseExchangeAmount, type AmountLimits} from '../../../domain/exchangeAmount';
+import {
+  parseExchangeAmount,
+  type AmountLimits,
+} from '../../../domain/exchangeAmount';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {useConfirmQuote, useQuote} from '../../../hooks/useExchanges';
 import {hasErrorCode, isRetryableError} from '../../../services/ApiError';
 
 /** The server reports a quote that expired long ago as not found. */
 function isExpiredQuoteError(error: unknown): boolean {
-  return hasErrorCode(error, 'quote_expired') || hasErrorCode(error, 'not_found');
+  return (
+    hasErrorCode(error, 'quote_expired') || hasErrorCode(error, 'not_found')
+  );
 }
 
 export type ExchangeFormState = ReturnType<typeof useExchangeForm>;
@@ -24,12 +29,15 @@ export function useExchangeForm(currentLimits: AmountLimits) {
   const {amount, error: amountError} = parseExchangeAmount(amountText, limits);
   const quotedAmount = useDebouncedValue(amount);
   const quoteQuery = useQuote(quotedAmount);
-  const isQuoting = amount !== null && (amount !== quotedAmount || quoteQuery.isFetching);
+  const isQuoting =
+    amount !== null && (amount !== quotedAmount || quoteQuery.isFetching);
   const currentQuery = amount === null || isQuoting ? undefined : quoteQuery;
   const quote = currentQuery?.isSuccess ? currentQuery.data : undefined;
 
   const isExpired = isExpiredQuoteError(confirmation.error);
-  const pendingAmount = confirmation.isPending ? confirmation.variables.clubCoinsIn : 0;
+  const pendingAmount = confirmation.isPending
+    ? confirmation.variables.clubCoinsIn
+    : 0;
 
   function changeAmount(text: string) {
     confirmation.reset();

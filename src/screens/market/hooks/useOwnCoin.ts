@@ -5,5 +5,8 @@ import {selectWallet, useStudentStore} from '../../../store/studentStore';
 export function useOwnCoin() {
   const {profile} = useSession();
   const wallet = useStudentStore(selectWallet);
-  return {clubId: wallet?.clubId ?? profile.clubId, balance: wallet?.clubCoins ?? 0};
+  return {
+    clubId: wallet?.clubId ?? profile.clubId,
+    balance: wallet?.clubCoins ?? 0,
+  };
 }
