@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useScoreOutbox} from '../hooks/useScoreDrafts';
 import {AssessmentFormScreen} from '../screens/assessments/AssessmentFormScreen';
 import {ScoreGridScreen} from '../screens/assessments/ScoreGridScreen';
 import {PasswordScreen} from '../screens/me/PasswordScreen';
@@ -19,6 +20,7 @@ import {AdminTabs} from './AdminTabs';
 const Stack = createNativeStackNavigator<AdminStackParams>();
 
 export function AdminStack() {
+  useScoreOutbox();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="AdminTabs" component={AdminTabs} />
