@@ -1,6 +1,10 @@
 import {expect, test} from './support/fixtures';
 
-test('three offline logs sync on reconnect and match the server', async ({institution, page, phone}) => {
+test('three offline logs sync on reconnect and match the server', async ({
+  institution,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(student.email);
   await expect(page.getByText('Day 12')).toBeVisible();
@@ -15,10 +19,17 @@ test('three offline logs sync on reconnect and match the server', async ({instit
   await expect(page.getByLabel('ARTS coins: 25')).toBeVisible();
   await expect(page.getByText(/^Offline/)).toBeHidden();
   const studentApi = await institution.getStudentApi(student);
-  expect(await studentApi.send('GET', '/me/dashboard')).toMatchObject({totalActivities: 3, wallet: {clubCoins: 25}});
+  expect(await studentApi.send('GET', '/me/dashboard')).toMatchObject({
+    totalActivities: 3,
+    wallet: {clubCoins: 25},
+  });
 });
 
-test('an unsynced log survives a restart', async ({institution, page, phone}) => {
+test('an unsynced log survives a restart', async ({
+  institution,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(student.email);
   await expect(page.getByText('Day 12')).toBeVisible();
@@ -33,7 +44,11 @@ test('an unsynced log survives a restart', async ({institution, page, phone}) =>
   await expect(page.getByLabel('ARTS coins: 10')).toBeVisible();
 });
 
-test('a log whose response was lost is paid once after a restart', async ({institution, page, phone}) => {
+test('a log whose response was lost is paid once after a restart', async ({
+  institution,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(student.email);
   await page.route('/api/sync/logs', async route => {
@@ -51,7 +66,12 @@ test('a log whose response was lost is paid once after a restart', async ({insti
   await expect(page.getByLabel('Activities: 1')).toBeVisible();
 });
 
-test('a prayer that two phones log counts once', async ({institution, openPhone, page, phone}) => {
+test('a prayer that two phones log counts once', async ({
+  institution,
+  openPhone,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   const offlinePhone = await openPhone();
   await offlinePhone.signIn(student.email);
@@ -64,6 +84,8 @@ test('a prayer that two phones log counts once', async ({institution, openPhone,
 
   await offlinePhone.setOffline(false);
 
-  await expect(offlinePhone.page.getByText('Not counted: daily limit')).toBeVisible();
+  await expect(
+    offlinePhone.page.getByText('Not counted: daily limit'),
+  ).toBeVisible();
   await expect(offlinePhone.page.getByLabel('ARTS coins: 10')).toBeVisible();
 });

@@ -4,10 +4,16 @@ import {expect, test} from './support/fixtures';
 
 type SyncState = components['schemas']['SyncState'];
 
-test('a tapped prayer is pending until it syncs, then joins the balance', async ({institution, page, phone}) => {
+test('a tapped prayer is pending until it syncs, then joins the balance', async ({
+  institution,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(student.email);
-  const heldUpload = new Promise<Route>(resolve => page.route('/api/sync/logs', resolve));
+  const heldUpload = new Promise<Route>(resolve =>
+    page.route('/api/sync/logs', resolve),
+  );
 
   await phone.pressButton(/^Fajr,/);
   await expect(page.getByText('+10 pending')).toBeVisible();
@@ -17,7 +23,11 @@ test('a tapped prayer is pending until it syncs, then joins the balance', async 
   await expect(page.getByText('+10 pending')).toBeHidden();
 });
 
-test('a logged prayer is disabled and a second tap creates no log', async ({institution, page, phone}) => {
+test('a logged prayer is disabled and a second tap creates no log', async ({
+  institution,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   await institution.logActivities(student, ['fajr']);
   await phone.signIn(student.email);
@@ -45,7 +55,11 @@ test('80 pages of Quran earn 50 coins', async ({institution, page, phone}) => {
   await expect(page.getByLabel('ARTS coins: 50')).toBeVisible();
 });
 
-test('undoing a synced prayer takes its coins back', async ({institution, page, phone}) => {
+test('undoing a synced prayer takes its coins back', async ({
+  institution,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(student.email);
   await phone.pressButton(/^Fajr,/);
@@ -59,7 +73,11 @@ test('undoing a synced prayer takes its coins back', async ({institution, page, 
 test.describe('on day 4', () => {
   test.use({ramadanDay: 4});
 
-  test('an empty day 3 ends the streak of days 1 and 2', async ({institution, page, phone}) => {
+  test('an empty day 3 ends the streak of days 1 and 2', async ({
+    institution,
+    page,
+    phone,
+  }) => {
     const student = await institution.createStudent();
     await institution.logActivities(student, ['fajr', 'dhuhr', 'asr'], 1);
     await institution.logActivities(student, ['fajr', 'dhuhr', 'asr'], 2);

@@ -14,7 +14,10 @@ import {Tag} from './Tag';
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 
 type LogEntryRowProps = PropsWithChildren<{
-  log: Omit<ActivityLog, 'id' | 'deletedAt' | 'undoRejectReason' | 'isQueued'>;
+  log: Omit<
+    ActivityLog,
+    'id' | 'deletedAt' | 'undoRejectReason' | 'hasUnreadRejection' | 'isQueued'
+  >;
   /** The label of the log's activity type. */
   typeLabel: string;
   /** An action at the end of the row. */

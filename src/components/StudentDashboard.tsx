@@ -72,7 +72,7 @@ export function StudentDashboard({
           className="my-0.5 min-h-6 flex-row items-center gap-2">
           {pendingCoins !== 0 && (
             <Tag
-              tone="accent"
+              tone="hero"
               icon={Clock}
               label={t(
                 pendingCoins > 0

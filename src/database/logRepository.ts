@@ -1,7 +1,8 @@
 import type {ActivityLog} from '../domain/activityLog';
 import type {SqlDatabase, SqlStatement} from '../platform/SqlDatabase';
 
-type LogRow = Omit<ActivityLog, 'isQueued'> & {isQueued: number};
+type BooleanColumn = 'hasUnreadRejection' | 'isQueued';
+type LogRow = Omit<ActivityLog, BooleanColumn> & Record<BooleanColumn, number>;
 
 const COLUMNS: (keyof LogRow)[] = [
   'id',
@@ -14,6 +15,7 @@ const COLUMNS: (keyof LogRow)[] = [
   'syncState',
   'rejectReason',
   'voidReason',
+  'hasUnreadRejection',
   'deletedAt',
   'undoRejectReason',
   'isQueued',
@@ -38,14 +40,22 @@ export async function readLogs(
     sql: SELECT_SQL,
     parameters: [profileId],
   });
-  return rows.map(row => ({...row, isQueued: row.isQueued === 1}));
+  return rows.map(row => ({
+    ...row,
+    hasUnreadRejection: row.hasUnreadRejection === 1,
+    isQueued: row.isQueued === 1,
+  }));
 }
 
 export function buildLogUpsert(
   profileId: string,
   log: ActivityLog,
 ): SqlStatement {
-  const row: LogRow = {...log, isQueued: Number(log.isQueued)};
+  const row: LogRow = {
+    ...log,
+    hasUnreadRejection: Number(log.hasUnreadRejection),
+    isQueued: Number(log.isQueued),
+  };
   return {
     sql: UPSERT_SQL,
     parameters: [profileId, ...COLUMNS.map(column => row[column])],

@@ -24,6 +24,7 @@ export const MIGRATIONS: string[][] = [
       syncState TEXT NOT NULL,
       rejectReason TEXT,
       voidReason TEXT,
+      hasUnreadRejection INTEGER NOT NULL DEFAULT 0,
       deletedAt TEXT,
       undoRejectReason TEXT,
       isQueued INTEGER NOT NULL,

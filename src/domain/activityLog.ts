@@ -27,6 +27,8 @@ export interface ActivityLog {
   syncState: 'pending' | 'synced' | 'rejected';
   rejectReason: RejectReason | null;
   voidReason: string | null;
+  /** True from a rejection or a void until the student has read its reason. */
+  hasUnreadRejection: boolean;
   deletedAt: string | null;
   undoRejectReason: UndoRejectReason | null;
   /** True until the server has answered the log's creation, and again its undo. */
@@ -48,7 +50,7 @@ export function canUndoLog(log: ActivityLog, now: Date): boolean {
 }
 
 export function countLogsByDate(
-  logs: ActivityLog[],
+  logs: Pick<ActivityLog, 'activityDate' | 'syncState' | 'deletedAt'>[],
 ): Partial<Record<LocalDate, number>> {
   const logCountByDate: Partial<Record<LocalDate, number>> = {};
   for (const {activityDate} of logs.filter(isCountedLog)) {

@@ -11,11 +11,14 @@ export interface ChecklistItem {
   totals: LogTotals;
   pendingTotals: LogTotals;
   isComplete: boolean;
-  /** Every voided log, and the latest rejected log. */
+  /**
+   * The rejections that still matter: every void, one `daily_limit` while the
+   * limit is reached, and any other until the student logs the type again.
+   */
   rejectedLogs: ActivityLog[];
 }
 
-/** `logs` are the logs of `activityType` on `date`, in insertion order. */
+/** `logs` are the undeleted logs of `activityType` on `date`, in insertion order. */
 export function buildChecklistItem(
   activityType: ActivityType,
   date: LocalDate,
@@ -27,9 +30,7 @@ export function buildChecklistItem(
     rule,
     countedLogs.map(log => log.coinsAwarded),
   );
-  const rejectedLogs = logs.filter(
-    log => log.syncState === 'rejected' && log.deletedAt === null,
-  );
+  const overLimitLog = logs.find(log => log.rejectReason === 'daily_limit');
   return {
     rule,
     countedLogs,
@@ -38,8 +39,12 @@ export function buildChecklistItem(
       countedLogs.filter(log => log.syncState === 'pending'),
     ),
     isComplete,
-    rejectedLogs: rejectedLogs.filter(
-      log => log.voidReason !== null || log === rejectedLogs.at(-1),
-    ),
+    rejectedLogs: logs
+      .filter(log => log.syncState === 'rejected')
+      .filter(log =>
+        log.rejectReason === 'daily_limit'
+          ? isComplete && log === overLimitLog
+          : log.voidReason !== null || log === logs.at(-1),
+      ),
   };
 }

@@ -83,6 +83,7 @@ export function appendLog(
     syncState: 'pending',
     rejectReason: null,
     voidReason: null,
+    hasUnreadRejection: false,
     deletedAt: null,
     undoRejectReason: null,
     isQueued: true,
@@ -113,5 +114,12 @@ export function markLogUndone(
       isQueued: true,
     };
   });
+  return {...data, logs};
+}
+
+export function markRejectionsRead(data: StudentData): StudentData {
+  const logs = data.logs.map(log =>
+    log.hasUnreadRejection ? {...log, hasUnreadRejection: false} : log,
+  );
   return {...data, logs};
 }

@@ -1,7 +1,12 @@
 import {v4 as createUuid} from 'uuid';
 
 import type {ActivityLog, UndoRejectReason} from '../domain/activityLog';
-import {appendLog, markLogUndone, type LogDraft} from '../domain/logEdits';
+import {
+  appendLog,
+  markLogUndone,
+  markRejectionsRead,
+  type LogDraft,
+} from '../domain/logEdits';
 import type {Wallet} from '../domain/studentData';
 import type {Schemas} from '../services/apiTypes';
 import {
@@ -44,6 +49,10 @@ export class SyncEngine {
   async undoLog(id: string): Promise<void> {
     await this.replica.updateData(data => markLogUndone(data, id, new Date()));
     this.syncAfterEdit();
+  }
+
+  dismissRejections(): Promise<void> {
+    return this.replica.updateData(markRejectionsRead);
   }
 
   /** Never rejects: a failed write is retried as a sync, which downloads the wallet. */

@@ -20,6 +20,15 @@ export function mergeWallet(data: StudentData, wallet: Wallet): StudentData {
   return isNewer ? {...data, snapshot: {...snapshot, wallet}} : data;
 }
 
+/** The checklist item explains `daily_limit`, which costs the student no coins. */
+function hasUnreadRejection(localLog: ActivityLog, result: LogResult): boolean {
+  const isNewRejection =
+    isCountedLog(localLog) &&
+    result.syncState === 'rejected' &&
+    result.rejectReason !== 'daily_limit';
+  return localLog.hasUnreadRejection || isNewRejection;
+}
+
 /** `unsentDeletedAt` is a local undo that the server has not seen. It stays queued. */
 function resolveLogState(result: LogResult, unsentDeletedAt: string | null) {
   return {
@@ -52,6 +61,7 @@ export function mergeUpload(
         result,
         sentUndoIds.has(log.id) ? null : log.deletedAt,
       ),
+      hasUnreadRejection: hasUnreadRejection(log, result),
       undoRejectReason: result.undoRejectReason,
     };
   });
@@ -76,6 +86,8 @@ function mergeDownloadedLogs(
       clientTime,
       quantity,
       note,
+      hasUnreadRejection:
+        localLog !== undefined && hasUnreadRejection(localLog, serverLog),
       undoRejectReason: localLog?.undoRejectReason ?? null,
       ...resolveLogState(
         serverLog,

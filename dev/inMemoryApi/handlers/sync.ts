@@ -1,3 +1,6 @@
+import {countLogsByDate, isCountedLog} from '../../../src/domain/activityLog';
+import {toLocalDate} from '../../../src/domain/localDate';
+import {calculateStreak} from '../../../src/domain/streak';
 import {buildDefaultActivityTypes} from '../activityTypes';
 import {applyUpload, type Ledger} from '../ledger';
 import type {Handlers} from '../types';
@@ -32,6 +35,20 @@ export const syncHandlers: Handlers = {
     getCaller(state, token);
     const logs = body.logs.map(upload => applyUpload(state.sync, upload));
     return {logs, wallet: {...state.sync.wallet}};
+  },
+  'GET /me/dashboard': ({token}, state) => {
+    getCaller(state, token);
+    const {season, logs, wallet, scores} = state.sync;
+    return {
+      streak: calculateStreak(
+        season,
+        countLogsByDate(logs),
+        toLocalDate(new Date()),
+      ),
+      totalActivities: logs.filter(isCountedLog).length,
+      wallet,
+      scores,
+    };
   },
   'GET /sync/state': ({query, token}, state) => {
     const {wallet, logs, ...referenceData} = state.sync;

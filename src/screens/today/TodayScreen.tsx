@@ -4,9 +4,11 @@ import {getSeasonPhase} from '../../domain/season';
 import {useToday} from '../../hooks/useToday';
 import {selectSeason, useStudentStore} from '../../store/studentStore';
 import {requestSync} from '../../sync/studentSync';
+import {MyRamadanCard} from '../myRamadan/components/MyRamadanCard';
 import {ActivitySection} from './components/ActivitySection';
 import {EidSummary} from './components/EidSummary';
 import {FirstSyncState} from './components/FirstSyncState';
+import {RejectionsBanner} from './components/RejectionsBanner';
 import {SyncBanner} from './components/SyncBanner';
 import {TodayDashboard} from './components/TodayDashboard';
 import {TodayHeader} from './components/TodayHeader';
@@ -27,9 +29,11 @@ export function TodayScreen() {
         {season ? (
           <>
             <WrongClockBanner />
+            <RejectionsBanner />
             <TodayDashboard season={season} today={today} />
             {phase === 'after' && <EidSummary season={season} today={today} />}
             <ActivitySection season={season} today={today} />
+            {phase !== 'before' && <MyRamadanCard />}
           </>
         ) : (
           <FirstSyncState />

@@ -10,21 +10,26 @@ function getCurrentStreak(): number {
     .current;
 }
 
-function notifyEditFailure(error: unknown): void {
-  notifyError(
-    error instanceof LogEditError
-      ? i18n.t(`today.refusals.${error.reason}`)
-      : i18n.t('today.saveFailed'),
-  );
+function translateEditFailure(error: unknown): string {
+  return error instanceof LogEditError
+    ? i18n.t(`today.refusals.${error.reason}`)
+    : i18n.t('today.saveFailed');
 }
 
-/** Stores a log and returns true, or shows the failure and returns false. */
-export async function logActivity(draft: LogDraft): Promise<boolean> {
+function notifyEditFailure(error: unknown): void {
+  notifyError(translateEditFailure(error));
+}
+
+/** Stores a log and returns true, or calls `showFailure` and returns false. */
+export async function logActivity(
+  draft: LogDraft,
+  showFailure = notifyError,
+): Promise<boolean> {
   const previousStreak = getCurrentStreak();
   try {
     await getSyncEngine().addLog(draft);
   } catch (error) {
-    notifyEditFailure(error);
+    showFailure(translateEditFailure(error));
     return false;
   }
   const streak = getCurrentStreak();
@@ -41,4 +46,8 @@ export async function logActivity(draft: LogDraft): Promise<boolean> {
 /** Stores an undo, or shows the failure. */
 export function undoActivity(logId: string): void {
   getSyncEngine().undoLog(logId).catch(notifyEditFailure);
+}
+
+export function dismissRejections(): void {
+  getSyncEngine().dismissRejections().catch(notifyEditFailure);
 }

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildActivityType} from '../../../dev/inMemoryApi/activityTypes';
-import {voidServerLog} from '../../../dev/inMemoryApi/ledger';
+import {addServerLog, voidServerLog} from '../../../dev/inMemoryApi/ledger';
 import * as checklist from '../../../src/domain/checklist';
+import {setForeground} from '../../support/renderApp';
 import {getChecklistItem, renderToday} from '../../support/renderToday';
 import {
   addFullMonthOfLogs,
@@ -131,6 +132,21 @@ test("a voided log shows the administrator's reason", async () => {
   });
 
   expect(screen.getByText('Reason: Logged twice')).toBeOnTheScreen();
+});
+
+test('a void on an earlier day is announced until its reason has been read', async () => {
+  const {api} = await renderToday(({state}) =>
+    addServerLog(state.sync, {typeCode: 'fast', activityDate: '2027-02-10'}),
+  );
+  voidServerLog(api.state.sync, api.state.sync.logs[0]!, 'Logged by mistake');
+  await setForeground(false);
+  await setForeground(true);
+
+  await pressButton('See why');
+  expect(screen.getByText('Reason: Logged by mistake')).toBeOnTheScreen();
+  await pressButton('Done');
+
+  expect(screen.queryByText('See why')).toBeNull();
 });
 
 test("the institution's own type earns the value in force today", async () => {

@@ -52,7 +52,10 @@ export function ActivityRow({
             <AppText variant="label">{name}</AppText>
             <View className="min-h-6 flex-row flex-wrap items-center gap-x-1.5">
               {subtitle ? (
-                <AppText variant="caption" color="muted" className="shrink">
+                <AppText
+                  variant="caption"
+                  color="muted"
+                  className="shrink py-0.5">
                   {subtitle}
                 </AppText>
               ) : null}

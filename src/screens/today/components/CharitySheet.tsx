@@ -11,14 +11,13 @@ import type {LogSheetProps} from '../types';
 
 export function CharitySheet({activityType, date, onClose}: LogSheetProps) {
   const {t} = useTranslation();
-  const {control, formState, handleSubmit} = useForm({
+  const {control, formState, handleSubmit, setError} = useForm({
     defaultValues: {note: ''},
   });
 
   const submitCharity = handleSubmit(async ({note}) => {
-    if (
-      await logActivity({typeCode: activityType.code, activityDate: date, note})
-    ) {
+    const draft = {typeCode: activityType.code, activityDate: date, note};
+    if (await logActivity(draft, message => setError('note', {message}))) {
       onClose();
     }
   });

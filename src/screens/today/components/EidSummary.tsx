@@ -43,9 +43,9 @@ export function EidSummary({season, today}: EidSummaryProps) {
             key={name}
             accessible
             aria-label={`${t(`today.eid.${name}`)}: ${value}`}
-            className="min-w-[50%] flex-row items-center gap-2">
+            className="w-1/2 flex-row flex-wrap items-center gap-x-2">
             <ActivityIcon typeCode={iconCode} size={36} />
-            <View className="shrink">
+            <View className="grow basis-16">
               <AppText variant="heading">{value}</AppText>
               <AppText variant="caption" color="muted">
                 {t(`today.eid.${name}`)}

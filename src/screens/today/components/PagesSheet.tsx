@@ -21,10 +21,12 @@ const QUICK_PAGE_COUNTS = [1, 2, 5, 10, 20];
 export function PagesSheet({activityType, date, onClose}: LogSheetProps) {
   const {t} = useTranslation();
   const {rule, countedLogs} = useChecklistItem(activityType, date);
-  const {control, formState, handleSubmit, setValue, watch} = useForm({
-    resolver: zodResolver(pagesSchema),
-    defaultValues: {pages: ''},
-  });
+  const {control, formState, handleSubmit, setError, setValue, watch} = useForm(
+    {
+      resolver: zodResolver(pagesSchema),
+      defaultValues: {pages: ''},
+    },
+  );
   const pageCount = parseWholeNumber(watch('pages'));
   const award = calculateCoinAward(
     rule,
@@ -37,13 +39,12 @@ export function PagesSheet({activityType, date, onClose}: LogSheetProps) {
   }
 
   const submitPages = handleSubmit(async ({pages}) => {
-    if (
-      await logActivity({
-        typeCode: activityType.code,
-        activityDate: date,
-        quantity: pages,
-      })
-    ) {
+    const draft = {
+      typeCode: activityType.code,
+      activityDate: date,
+      quantity: pages,
+    };
+    if (await logActivity(draft, message => setError('pages', {message}))) {
       onClose();
     }
   });

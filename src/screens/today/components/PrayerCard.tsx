@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import {Card} from '../../../components/Card';
+import {usePrayerTimes} from '../../../hooks/usePrayerTimes';
 import type {ChecklistItemProps, PrayerType} from '../types';
 import {ItemNotices} from './ItemNotices';
 import {PrayerItem} from './PrayerItem';
@@ -10,6 +11,7 @@ type PrayerCardProps = Omit<ChecklistItemProps, 'activityType'> & {
 };
 
 export function PrayerCard({prayerTypes, ...itemProps}: PrayerCardProps) {
+  const {times, nextPrayer} = usePrayerTimes(itemProps.date);
   return (
     <Card>
       <View className="-mx-2.5 flex-row flex-wrap gap-y-3">
@@ -17,8 +19,8 @@ export function PrayerCard({prayerTypes, ...itemProps}: PrayerCardProps) {
           <PrayerItem
             key={prayerType.code}
             activityType={prayerType}
-            time={undefined}
-            isNext={false}
+            time={times?.[prayerType.code]}
+            isNext={prayerType.code === nextPrayer}
             {...itemProps}
           />
         ))}

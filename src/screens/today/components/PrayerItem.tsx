@@ -5,13 +5,42 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {getActivityIcon} from '../../../constants/activityIcons';
-import {Clock} from '../../../constants/icons';
+import {Clock, Coin, type IconGlyph} from '../../../constants/icons';
+import type {ChecklistItem} from '../../../domain/checklist';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
+import {i18n} from '../../../i18n';
 import {getActivityName} from '../../../i18n/activities';
 import {formatDate} from '../../../i18n/dates';
 import {useChecklistItem} from '../hooks/useChecklistItem';
 import type {ChecklistItemProps} from '../types';
 import {StatusDisc} from './StatusDisc';
 import {UndoButton} from './UndoButton';
+
+type Caption = {text: string; spokenText?: string; icon?: IconGlyph};
+
+function getCaption(
+  {rule, totals: {coins}, pendingTotals, isComplete}: ChecklistItem,
+  time: Date | undefined,
+): Caption {
+  const awardText = i18n.t('today.awardedCoins', {coins});
+  if (pendingTotals.logCount > 0) {
+    return {
+      text: awardText,
+      spokenText: i18n.t('today.pendingCoins', {coins}),
+      icon: Clock,
+    };
+  }
+  if (isComplete) {
+    return {text: awardText};
+  }
+  return time
+    ? {text: formatDate(time, 'time')}
+    : {
+        text: String(rule.coins),
+        spokenText: i18n.t('today.coinCount', {count: rule.coins}),
+        icon: Coin,
+      };
+}
 
 type PrayerItemProps = ChecklistItemProps & {
   /** Undefined when the school has no prayer times. */
@@ -28,20 +57,12 @@ export function PrayerItem({
   isNext,
 }: PrayerItemProps) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const item = useChecklistItem(activityType, date);
   const name = getActivityName(activityType);
-  const {coins} = item.totals;
-  const isPending = item.pendingTotals.logCount > 0;
-  const openCaption = time
-    ? formatDate(time, 'time')
-    : t('today.coinCount', {count: item.rule.coins});
-  const caption = item.isComplete
-    ? t('today.awardedCoins', {coins})
-    : openCaption;
-  const labelParts = [
-    name,
-    isPending ? t('today.pendingCoins', {coins}) : caption,
-  ];
+  const caption = getCaption(item, time);
+  const captionColor = item.isComplete ? 'accentText' : 'muted';
+  const labelParts = [name, caption.spokenText ?? caption.text];
   if (isNext) {
     labelParts.push(t('today.nextPrayer'));
   }
@@ -55,7 +76,10 @@ export function PrayerItem({
         className="items-center gap-0.5 active:opacity-60">
         <View
           className={clsx('pb-1', isDisabled ? 'opacity-40' : 'opacity-100')}>
-          <StatusDisc item={item} size={48} isHighlighted={isNext}>
+          <StatusDisc
+            item={item}
+            size={isNarrow ? 44 : 48}
+            isHighlighted={isNext}>
             <Icon
               glyph={getActivityIcon(activityType.code).glyph}
               size={24}
@@ -65,9 +89,11 @@ export function PrayerItem({
         </View>
         <AppText variant="captionStrong">{name}</AppText>
         <View className="flex-row items-center gap-0.5">
-          {isPending && <Icon glyph={Clock} size={12} color="accentText" />}
-          <AppText variant="caption" color={isPending ? 'accentText' : 'muted'}>
-            {caption}
+          {caption.icon && (
+            <Icon glyph={caption.icon} size={12} color={captionColor} />
+          )}
+          <AppText variant="caption" color={captionColor}>
+            {caption.text}
           </AppText>
         </View>
       </Pressable>

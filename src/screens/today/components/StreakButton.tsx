@@ -4,12 +4,14 @@ import {Pressable} from 'react-native';
 
 import {Tag} from '../../../components/Tag';
 import {Flash} from '../../../constants/icons';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useStreak} from '../../../hooks/useStreak';
 import {SpringOnIncrease} from './SpringOnIncrease';
 import {StreakHelpSheet} from './StreakHelpSheet';
 
 export function StreakButton() {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const {current} = useStreak();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const label = t('today.streak.length', {count: current});
@@ -20,12 +22,12 @@ export function StreakButton() {
         aria-label={label}
         accessibilityHint={t('today.streak.helpTitle')}
         onPress={() => setIsHelpOpen(true)}
-        className="min-h-11 shrink justify-center active:opacity-60">
+        className="min-h-11 min-w-11 shrink justify-center active:opacity-60">
         <SpringOnIncrease value={current}>
           <Tag
             tone={current > 0 ? 'warning' : 'neutral'}
             icon={Flash}
-            label={label}
+            label={isNarrow ? String(current) : label}
             className="min-h-8"
           />
         </SpringOnIncrease>

@@ -1,5 +1,5 @@
 import {StudentDashboard} from '../../../components/StudentDashboard';
-import type {LocalDate} from '../../../domain/localDate';
+import {countDaysBetween, type LocalDate} from '../../../domain/localDate';
 import type {Season} from '../../../domain/studentData';
 import {useStreak} from '../../../hooks/useStreak';
 import {
@@ -9,6 +9,7 @@ import {
   selectWallet,
   useStudentStore,
 } from '../../../store/studentStore';
+import {DaySubtitle} from './DaySubtitle';
 
 type TodayDashboardProps = {season: Season; today: LocalDate};
 
@@ -25,6 +26,13 @@ export function TodayDashboard({season, today}: TodayDashboardProps) {
       <StudentDashboard
         season={season}
         today={today}
+        subtitle={
+          <DaySubtitle
+            daysToEid={
+              season.dayCount - countDaysBetween(season.startDate, today)
+            }
+          />
+        }
         wallet={wallet}
         pendingCoins={pendingCoins}
         totalActivities={totalActivities}

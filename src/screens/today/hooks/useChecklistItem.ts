@@ -16,7 +16,10 @@ export function useChecklistItem(
   const logs = useStudentStore(
     useShallow(state =>
       state.logs.filter(
-        log => log.typeCode === activityType.code && log.activityDate === date,
+        log =>
+          log.typeCode === activityType.code &&
+          log.activityDate === date &&
+          log.deletedAt === null,
       ),
     ),
   );
