@@ -53,7 +53,8 @@ def _get_last_cell(table: Table) -> tuple[int, int]:
 
 def _write_table(workbook: Workbook, sheet: Worksheet, table: Table) -> None:
     for index, column in enumerate(table.columns):
-        alignment = {} if column.number_format == TEXT_FORMAT else {"align": "center"}
+        number_alignment = {"align": "center"} if index == 0 else {"align": "right", "indent": 1}
+        alignment = {} if column.number_format == TEXT_FORMAT else number_alignment
         cell_format = workbook.add_format({"num_format": column.number_format, **alignment})
         header_format = workbook.add_format({**HEADER_STYLE, **alignment})
         sheet.set_column(index, index, column.width)

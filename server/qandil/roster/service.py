@@ -24,6 +24,7 @@ from qandil.roster.schemas import (
 )
 from qandil.roster.text import build_match_key
 from qandil.seasons.current import get_current_season, lock_institution
+from qandil.threads import run_in_thread
 
 
 def import_roster(
@@ -37,7 +38,7 @@ def import_roster(
     season = get_current_season(institution_id)
     # A club change leaves the wallets of a final season as they are.
     is_final = are_results_final(db.session.get_one(Institution, institution_id), now)
-    report = plan_import(roster, _load_context(season, roster, options, is_final))
+    report = run_in_thread(plan_import, roster, _load_context(season, roster, options, is_final))
     if options.dry_run:
         return report
 

@@ -20,6 +20,8 @@ MAX_FILE_BYTES = 5 * 1024**2
 MAX_UNPACKED_BYTES = 30 * 1024**2
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 200
+# Above the limit of every field, so that a truncated cell is still refused as too long.
+MAX_CELL_LENGTH = 300
 # Title and header rows, which are allowed in addition to MAX_ROW_COUNT.
 MAX_HEADER_ROW_COUNT = 50
 # Excel's own limit. A sheet that is formatted to its end has this many empty rows.
@@ -154,5 +156,7 @@ def _format_cells(values: Sequence[object]) -> dict[int, str]:
     return {
         index: text
         for index, value in enumerate(values[:MAX_COLUMN_COUNT])
-        if value is not None and (text := str(value).strip()) and text not in ERROR_CODES
+        if value is not None
+        and (text := str(value)[:MAX_CELL_LENGTH].strip())
+        and text not in ERROR_CODES
     }

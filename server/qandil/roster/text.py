@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 # Control characters, direction marks and zero-width spaces. The zero-width joiner and non-joiner
 # are excluded: they are part of the spelling in Persian, Urdu and Indic scripts.
@@ -18,6 +19,8 @@ def clean_text(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", visible_text).split())
 
 
+# School, club and role values repeat in every row.
+@lru_cache(maxsize=256)
 def build_match_key(text: str) -> str:
     """Return a key that ignores case, accents, spaces and punctuation."""
     return "".join(

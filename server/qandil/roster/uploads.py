@@ -7,6 +7,7 @@ from werkzeug.datastructures import FileStorage
 from werkzeug.utils import secure_filename
 
 from qandil.roster.sheets import Spreadsheet, read_spreadsheet
+from qandil.threads import run_in_thread
 
 MAX_FILE_NAME_LENGTH = 100
 
@@ -19,4 +20,4 @@ def read_upload(upload: FileStorage) -> Spreadsheet:
         path = Path(directory, file_name)
         upload.save(path)
         with path.open("rb") as file:
-            return read_spreadsheet(file)
+            return run_in_thread(read_spreadsheet, file)
