@@ -1,0 +1,99 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {DateField} from '../../../components/DateField';
+import {ErrorBanner} from '../../../components/ErrorBanner';
+import {FormScrollView} from '../../../components/FormScrollView';
+import {FormTextField} from '../../../components/FormTextField';
+import {IconDisc} from '../../../components/IconDisc';
+import {SelectField} from '../../../components/SelectField';
+import {listClubOptions} from '../../../components/studentOptions';
+import {UnsavedChangesGuard} from '../../../components/UnsavedChangesGuard';
+import {CloudCross, People, Trash} from '../../../constants/icons';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import type {Assessment} from '../../../services/assessments';
+import {MAX_TITLE_LENGTH} from '../../../validation/assessment';
+import {useAssessmentForm} from '../hooks/useAssessmentForm';
+import {DeleteAssessmentSheet} from './DeleteAssessmentSheet';
+
+export function AssessmentForm({assessment}: {assessment?: Assessment}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const {control, submitForm, isSaving, hasChanges, formError} =
+    useAssessmentForm(assessment);
+  const club = useController({control, name: 'clubId'});
+  const date = useController({control, name: 'date'});
+  const allClubsOption = {
+    value: null,
+    label: t('assessments.allClubs'),
+    leading: <IconDisc icon={People} size={36} />,
+  };
+  return (
+    <FormScrollView
+      footer={
+        <>
+          <ErrorBanner error={formError} />
+          <Button
+            label={t(assessment ? 'common.save' : 'assessments.form.create')}
+            isDisabled={!isOnline}
+            isLoading={isSaving}
+            onPress={submitForm}
+          />
+          {assessment && (
+            <Button
+              variant="destructive"
+              icon={Trash}
+              label={t('assessments.delete.action')}
+              isDisabled={!isOnline || isSaving}
+              onPress={() => setIsConfirmingDelete(true)}
+            />
+          )}
+        </>
+      }>
+      {!isOnline && (
+        <Banner icon={CloudCross} message={t('common.changesNeedConnection')} />
+      )}
+      <Card>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('assessments.form.title')}
+          placeholder={t('assessments.form.titlePlaceholder')}
+          maxLength={MAX_TITLE_LENGTH}
+          returnKeyType="done"
+        />
+        <SelectField<number | null>
+          label={t('assessments.form.club')}
+          options={[allClubsOption, ...listClubOptions()]}
+          value={club.field.value}
+          onChange={club.field.onChange}
+          error={club.fieldState.error?.message}
+        />
+        <DateField
+          label={t('assessments.form.date')}
+          value={date.field.value}
+          onChange={date.field.onChange}
+          error={date.fieldState.error?.message}
+        />
+        <FormTextField
+          control={control}
+          name="maxScore"
+          label={t('assessments.form.maxScore')}
+          placeholder={t('assessments.form.maxScorePlaceholder')}
+          inputMode="numeric"
+        />
+      </Card>
+      <UnsavedChangesGuard hasChanges={hasChanges} />
+      {assessment && isConfirmingDelete && (
+        <DeleteAssessmentSheet
+          assessment={assessment}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </FormScrollView>
+  );
+}

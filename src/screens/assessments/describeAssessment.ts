@@ -1,0 +1,16 @@
+import {i18n} from '../../i18n';
+import {getClubName} from '../../i18n/clubs';
+import {formatDate} from '../../i18n/dates';
+import type {Assessment} from '../../services/assessments';
+
+export function describeAssessment({
+  clubId,
+  date,
+  maxScore,
+}: Assessment): string {
+  return i18n.t('assessments.details', {
+    club: clubId ? getClubName(clubId) : i18n.t('assessments.allClubs'),
+    date: formatDate(date, 'dayMonth'),
+    maxScore,
+  });
+}
