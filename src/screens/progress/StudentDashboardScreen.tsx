@@ -1,5 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {CachedDataBanner} from '../../components/CachedDataBanner';
+import {ListRow} from '../../components/ListRow';
+import {QueryContent} from '../../components/QueryContent';
+import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
+import {StudentDashboard} from '../../components/StudentDashboard';
+import {TaskSquare, UserRemove} from '../../constants/icons';
+import {useStudentDashboard} from '../../hooks/useReview';
+import {getClubName} from '../../i18n/clubs';
+import type {Schemas} from '../../services/apiTypes';
+import type {ScreenProps} from '../../types/navigation';
 
-export function StudentDashboardScreen() {
-  return <Screen />;
+function describeStudent({schoolName, className, clubId}: Schemas['Profile']) {
+  return [schoolName, className, clubId && getClubName(clubId)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function StudentDashboardScreen({
+  route,
+}: ScreenProps<'StudentDashboard'>) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {studentId} = route.params;
+  const dashboardQuery = useStudentDashboard(studentId);
+  const profile = dashboardQuery.data?.student;
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBackButton
+        title={profile?.displayName ?? t('progress.student.title')}
+        subtitle={profile && describeStudent(profile)}
+      />
+      <ScreenScrollView onRefresh={dashboardQuery.refetch}>
+        <CachedDataBanner query={dashboardQuery} />
+        <QueryContent
+          query={dashboardQuery}
+          skeleton={
+            <>
+              <SkeletonBlock className="h-52 rounded-3xl" />
+              <SkeletonRows rowCount={2} />
+            </>
+          }>
+          {({
+            student,
+            season,
+            today,
+            wallet,
+            totalActivities,
+            streak,
+            scores,
+          }) => (
+            <>
+              {!student.active && (
+                <Banner
+                  tone="info"
+                  icon={UserRemove}
+                  message={t('progress.student.deactivated')}
+                />
+              )}
+              <StudentDashboard
+                season={season}
+                today={today}
+                wallet={wallet}
+                totalActivities={totalActivities}
+                streak={streak}
+                scores={scores}
+              />
+              <RowGroup>
+                <ListRow
+                  icon={TaskSquare}
+                  title={t('progress.student.reviewEntries')}
+                  subtitle={t('progress.student.reviewEntriesDetail')}
+                  onPress={() =>
+                    navigation.navigate('StudentEntries', {studentId})
+                  }
+                />
+              </RowGroup>
+            </>
+          )}
+        </QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,0 +1,51 @@
+import {View} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
+import {AppText} from '../../../components/AppText';
+import {fixedColors} from '../../../constants/theme';
+
+const SIZE = 96;
+const STROKE_WIDTH = 10;
+const CENTER = SIZE / 2;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const circleProps = {
+  cx: CENTER,
+  cy: CENTER,
+  r: RADIUS,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
+
+export function PercentageRing({percentage}: {percentage: number}) {
+  return (
+    <View
+      className="items-center justify-center"
+      style={{width: SIZE, height: SIZE}}>
+      <View aria-hidden className="absolute inset-0">
+        <Svg width={SIZE} height={SIZE}>
+          <Circle
+            {...circleProps}
+            stroke={fixedColors.white}
+            strokeOpacity={0.18}
+          />
+          {percentage > 0 && (
+            <Circle
+              {...circleProps}
+              stroke={fixedColors.accent}
+              strokeLinecap="round"
+              strokeDasharray={[
+                (CIRCUMFERENCE * percentage) / 100,
+                CIRCUMFERENCE,
+              ]}
+              transform={`rotate(-90 ${CENTER} ${CENTER})`}
+            />
+          )}
+        </Svg>
+      </View>
+      <AppText
+        variant="title"
+        color="white"
+        maxFontSizeMultiplier={1.25}>{`${percentage}%`}</AppText>
+    </View>
+  );
+}

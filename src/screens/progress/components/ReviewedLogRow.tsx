@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {LogEntryRow} from '../../../components/LogEntryRow';
+import {Tag} from '../../../components/Tag';
+import {Clock} from '../../../constants/icons';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {getActivityName} from '../../../i18n/activities';
+import {formatDate} from '../../../i18n/dates';
+import type {ReviewedLog} from '../../../services/review';
+
+type ReviewedLogRowProps = {
+  log: ReviewedLog;
+  onVoid?: (log: ReviewedLog) => void;
+};
+
+export function ReviewedLogRow({log, onVoid}: ReviewedLogRowProps) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const activity = getActivityName({code: log.typeCode, label: log.typeLabel});
+  return (
+    <LogEntryRow
+      log={log}
+      typeLabel={log.typeLabel}
+      trailing={
+        onVoid &&
+        log.syncState === 'synced' && (
+          <Button
+            isCompact
+            variant="text"
+            label={t('progress.void.action')}
+            accessibilityLabel={t('progress.void.actionLabel', {activity})}
+            isDisabled={!isOnline}
+            onPress={() => onVoid(log)}
+            className="-mx-2"
+          />
+        )
+      }>
+      {log.lateDayCount !== null && (
+        <Tag
+          tone="warning"
+          icon={Clock}
+          label={t('progress.entries.arrivedLate', {count: log.lateDayCount})}
+        />
+      )}
+      {log.voidedAt !== null && (
+        <AppText variant="caption" color="muted">
+          {t('progress.entries.voidedBy', {
+            name: log.voidedByName,
+            time: formatDate(log.voidedAt, 'dayMonthTime'),
+          })}
+        </AppText>
+      )}
+    </LogEntryRow>
+  );
+}
