@@ -1,30 +1,27 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {
   createActivityType,
   fetchActivityTypes,
   updateActivityType,
 } from '../services/activityTypes';
 import type {Schemas} from '../services/apiTypes';
-
-const queryKey = ['activityTypes'];
+import {useInvalidateAll} from './useInvalidateAll';
 
 export function useActivityTypes() {
-  return useQuery({queryKey, queryFn: fetchActivityTypes});
+  return useQuery({queryKey: ['activityTypes'], queryFn: fetchActivityTypes});
 }
 
 export function useCreateActivityType() {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: createActivityType,
-    onSuccess: () => queryClient.invalidateQueries({queryKey}),
+    onSettled: useInvalidateAll(),
   });
 }
 
 export function useUpdateActivityType(typeCode: string) {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (changes: Schemas['ActivityTypeChanges']) =>
       updateActivityType(typeCode, changes),
-    onSuccess: () => queryClient.invalidateQueries({queryKey}),
+    onSettled: useInvalidateAll(),
   });
 }

@@ -4,6 +4,7 @@ import type {Schemas} from '../../../src/services/apiTypes';
 import {adminProfile} from '../profiles';
 import {refuseRequest} from '../refuseRequest';
 import type {ApiState, Handlers} from '../types';
+import {activityTypeHandlers} from './activityTypes';
 
 type StoredSchool = Pick<Schemas['School'], 'id' | 'name' | 'prayerSettings'>;
 
@@ -54,6 +55,7 @@ function describeSchool(
 }
 
 export const settingsHandlers: Handlers = {
+  ...activityTypeHandlers,
   'GET /institution': (_, state) => describeInstitution(state),
   'PUT /institution/season-dates': ({body}, state) => {
     Object.assign(state.settings.season, body);

@@ -1,5 +1,111 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {CachedDataBanner} from '../../components/CachedDataBanner';
+import {CardList} from '../../components/CardList';
+import {EmptyState} from '../../components/EmptyState';
+import {OptionRow} from '../../components/OptionRow';
+import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SearchField} from '../../components/SearchField';
+import {Lock, SearchNormal1} from '../../constants/icons';
+import {getSeasonPhase} from '../../domain/season';
+import {
+  formatUtcOffset,
+  getTimeZoneCity,
+  searchTimeZones,
+  type TimeZone,
+} from '../../domain/timeZones';
+import {useInstitution, useTimeZones} from '../../hooks/useInstitution';
+import {useScrollReset} from '../../hooks/useScrollReset';
+import {TimeZoneSheet} from './components/TimeZoneSheet';
+
+function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
 
 export function TimeZoneScreen() {
-  return <Screen />;
+  const {t} = useTranslation();
+  const institution = useInstitution().data;
+  const timeZones = useTimeZones();
+  const [deviceTimeZone] = useState(getDeviceTimeZone);
+  const [search, setSearch] = useState('');
+  const [candidate, setCandidate] = useState<TimeZone | null>(null);
+  const listRef = useScrollReset<TimeZone>(search);
+  const currentName = institution?.timeZone ?? '';
+  const isLocked =
+    institution &&
+    getSeasonPhase(institution.season, institution.today) === 'after';
+
+  function renderTimeZone(timeZone: TimeZone) {
+    const {name, utcOffsetMinutes} = timeZone;
+    const origin =
+      name === deviceTimeZone
+        ? t('settings.timeZone.device')
+        : name.split('/')[0];
+    return (
+      <OptionRow
+        label={getTimeZoneCity(name)}
+        description={`${origin} · ${formatUtcOffset(utcOffsetMinutes)}`}
+        isSelected={name === currentName}
+        onPress={() => setCandidate(name === currentName ? null : timeZone)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBackButton
+        title={t('settings.timeZone.title')}
+        subtitle={t('settings.timeZone.subtitle')}>
+        <SearchField
+          placeholder={t('settings.timeZone.search')}
+          value={search}
+          onChange={setSearch}
+        />
+      </ScreenHeader>
+      <CardList
+        ref={listRef}
+        items={searchTimeZones(timeZones.data ?? [], search, [
+          currentName,
+          deviceTimeZone,
+        ])}
+        getKey={timeZone => timeZone.name}
+        renderRow={renderTimeZone}
+        header={
+          <>
+            <CachedDataBanner query={timeZones} />
+            {isLocked && (
+              <Banner
+                tone="info"
+                icon={Lock}
+                message={t('errors.time_zone_locked')}
+              />
+            )}
+          </>
+        }
+        placeholder={
+          <QueryContent query={timeZones}>
+            {() => (
+              <EmptyState
+                isCompact
+                badge={SearchNormal1}
+                title={t('settings.timeZone.noMatchesTitle')}
+                message={t('settings.timeZone.noMatchesMessage')}
+              />
+            )}
+          </QueryContent>
+        }
+        onRefresh={timeZones.refetch}
+      />
+      {candidate && (
+        <TimeZoneSheet
+          timeZone={candidate}
+          onClose={() => setCandidate(null)}
+        />
+      )}
+    </Screen>
+  );
 }

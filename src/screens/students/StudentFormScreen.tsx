@@ -1,5 +1,54 @@
+import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {useSchools} from '../../hooks/useSchools';
+import {useSession} from '../../hooks/useSession';
+import {useStudent} from '../../hooks/useStudents';
+import type {ScreenProps} from '../../types/navigation';
+import {AddStudentForm} from './components/AddStudentForm';
+import {EditStudentForm} from './components/EditStudentForm';
+import {FormContent} from './components/FormContent';
 
-export function StudentFormScreen() {
-  return <Screen />;
+export function StudentFormScreen({route}: ScreenProps<'StudentForm'>) {
+  const studentId = route.params?.studentId;
+  return studentId ? (
+    <EditStudentScreen key={studentId} studentId={studentId} />
+  ) : (
+    <AddStudentScreen />
+  );
+}
+
+function AddStudentScreen() {
+  const {t} = useTranslation();
+  const {profile} = useSession();
+  const schoolsQuery = useSchools();
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBackButton
+        title={t('students.add')}
+        subtitle={profile.institutionName}
+      />
+      <FormContent query={schoolsQuery}>
+        {schools => <AddStudentForm schools={schools} />}
+      </FormContent>
+    </Screen>
+  );
+}
+
+function EditStudentScreen({studentId}: {studentId: string}) {
+  const {t} = useTranslation();
+  const studentQuery = useStudent(studentId);
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBackButton
+        title={t('students.form.editTitle')}
+        subtitle={studentQuery.data?.displayName}
+      />
+      <FormContent query={studentQuery}>
+        {student => <EditStudentForm student={student} />}
+      </FormContent>
+    </Screen>
+  );
 }

@@ -1,5 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CachedDataBanner} from '../../components/CachedDataBanner';
+import {CardList} from '../../components/CardList';
+import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
+import {SearchField} from '../../components/SearchField';
+import {StudentRow} from '../../components/StudentRow';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useSchools} from '../../hooks/useSchools';
+import {useScrollReset} from '../../hooks/useScrollReset';
+import {useStudentList} from '../../hooks/useStudents';
+import {getClubName} from '../../i18n/clubs';
+import type {Student} from '../../services/students';
+import {NoMatchesState, NoStudentsState} from './components/EmptyStates';
+import {
+  hasFilter,
+  NO_FILTERS,
+  StudentFilterRow,
+} from './components/StudentFilterRow';
+import {StudentsHeader} from './components/StudentsHeader';
 
 export function StudentsScreen() {
-  return <Screen />;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const search = useDebouncedValue(searchText.trim());
+  const students = useStudentList({...filters, search});
+  const schools = useSchools();
+  const listRef = useScrollReset<Student>(search);
+  const isFiltered =
+    search !== '' || hasFilter(filters) || students.isPlaceholderData;
+  const hasNoStudents = !isFiltered && students.data?.length === 0;
+
+  function showAllStudents() {
+    setSearchText('');
+    setFilters(NO_FILTERS);
+  }
+
+  return (
+    <Screen>
+      <StudentsHeader schools={schools.data} hasNoStudents={hasNoStudents}>
+        {!hasNoStudents && (
+          <SearchField
+            placeholder={t('students.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        )}
+      </StudentsHeader>
+      <CardList
+        items={students.data ?? []}
+        getKey={student => student.id}
+        renderRow={student => (
+          <StudentRow
+            student={student}
+            details={[student.className, getClubName(student.clubId)]}
+            onPress={() =>
+              navigation.navigate('StudentForm', {studentId: student.id})
+            }
+          />
+        )}
+        header={
+          <>
+            <CachedDataBanner query={students} />
+            {!hasNoStudents && (
+              <StudentFilterRow
+                schools={schools.data}
+                filters={filters}
+                onChange={setFilters}
+              />
+            )}
+          </>
+        }
+        placeholder={
+          <QueryContent query={students}>
+            {() =>
+              hasNoStudents ? (
+                <NoStudentsState />
+              ) : (
+                <NoMatchesState onShowAll={showAllStudents} />
+              )
+            }
+          </QueryContent>
+        }
+        pagedQuery={students}
+        onRefresh={() => Promise.all([students.refetch(), schools.refetch()])}
+        ref={listRef}
+      />
+    </Screen>
+  );
 }

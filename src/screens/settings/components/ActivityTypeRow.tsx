@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ActivityIcon} from '../../../components/ActivityIcon';
+import {ListRow} from '../../../components/ListRow';
+import {Tag} from '../../../components/Tag';
+import {Clock} from '../../../constants/icons';
+import {getAwardRule} from '../../../domain/activityType';
+import type {LocalDate} from '../../../domain/localDate';
+import {getScheduledChange} from '../../../domain/scheduledChange';
+import {getActivityName} from '../../../i18n/activities';
+import type {Schemas} from '../../../services/apiTypes';
+import {ActivityTypeSheet} from './ActivityTypeSheet';
+import {RetirementSheet} from './RetirementSheet';
+
+type ActivityTypeRowProps = {
+  activityType: Schemas['ActivityType'];
+  today: LocalDate;
+};
+
+export function ActivityTypeRow({activityType, today}: ActivityTypeRowProps) {
+  const {t} = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'retirement' | null>(
+    null,
+  );
+  const closeSheet = () => setOpenSheet(null);
+  const {coins, maxPerDay, maxCoinsPerDay} = getAwardRule(activityType, today);
+  const scheduledChange = getScheduledChange(activityType, today);
+  return (
+    <View>
+      <ListRow
+        leading={<ActivityIcon typeCode={activityType.code} size={40} />}
+        title={getActivityName(activityType)}
+        subtitle={
+          maxCoinsPerDay
+            ? t('settings.activityTypes.perPage', {cap: maxCoinsPerDay})
+            : t('settings.activityTypes.dailyLimit', {count: maxPerDay})
+        }
+        value={t('settings.activityTypes.coinCount', {count: coins})}
+        onPress={() =>
+          setOpenSheet(activityType.retiredFrom ? 'retirement' : 'edit')
+        }
+      />
+      {scheduledChange && (
+        <View className="flex-row pb-3 ps-[52px]">
+          <Tag
+            tone="info"
+            icon={Clock}
+            label={t(
+              `settings.activityTypes.scheduled.${scheduledChange.kind}`,
+              {
+                coins: t('settings.activityTypes.coinCount', {
+                  count: scheduledChange.coins,
+                }),
+              },
+            )}
+          />
+        </View>
+      )}
+      {openSheet === 'edit' && (
+        <ActivityTypeSheet
+          activityType={activityType}
+          coins={scheduledChange?.coins ?? coins}
+          onRetire={() => setOpenSheet('retirement')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'retirement' && (
+        <RetirementSheet activityType={activityType} onClose={closeSheet} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {Buildings, Calendar, Clock, Coin, Cup} from '../../../constants/icons';
+import {getTimeZoneCity} from '../../../domain/timeZones';
+import type {Institution} from '../../../services/institution';
+import type {School} from '../../../services/schools';
+import {MissingLocationBanner} from './MissingLocationBanner';
+import {SeasonCard} from './SeasonCard';
+
+type InstitutionSettingsProps = {
+  institution: Institution;
+  schools: School[] | undefined;
+};
+
+export function InstitutionSettings({
+  institution,
+  schools,
+}: InstitutionSettingsProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {season, today, resultsFinal, timeZone} = institution;
+  return (
+    <>
+      <SeasonCard
+        season={season}
+        today={today}
+        tag={resultsFinal ? t('settings.season.final') : undefined}
+      />
+      <MissingLocationBanner schools={schools} />
+      <SectionHeader title={t('settings.sections.ramadan')} />
+      <RowGroup>
+        <ListRow
+          icon={Calendar}
+          title={t('settings.dates.title')}
+          value={t('settings.dates.dayCount', {dayCount: season.dayCount})}
+          onPress={() => navigation.navigate('RamadanDates')}
+        />
+        <ListRow
+          icon={Coin}
+          title={t('settings.activityTypes.title')}
+          onPress={() => navigation.navigate('ActivityTypes')}
+        />
+        <ListRow
+          icon={Cup}
+          title={t('settings.seasons')}
+          onPress={() => navigation.navigate('Seasons')}
+        />
+      </RowGroup>
+      <SectionHeader title={t('settings.sections.institution')} />
+      <RowGroup>
+        <ListRow
+          icon={Buildings}
+          title={t('settings.schools.title')}
+          value={schools?.length.toString()}
+          onPress={() => navigation.navigate('Schools')}
+        />
+        <ListRow
+          icon={Clock}
+          title={t('settings.timeZone.title')}
+          value={getTimeZoneCity(timeZone)}
+          onPress={() => navigation.navigate('TimeZone')}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {Location} from '../../../constants/icons';
+import type {School} from '../../../services/schools';
+
+export function MissingLocationBanner({
+  schools = [],
+}: {
+  schools: School[] | undefined;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const schoolsWithoutLocation = schools.filter(
+    school => !school.prayerSettings,
+  );
+  const [firstSchool] = schoolsWithoutLocation;
+  if (!firstSchool) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="info"
+      icon={Location}
+      message={t('settings.schools.missingLocation', {
+        count: schoolsWithoutLocation.length,
+      })}
+      action={{
+        label: t('settings.schools.addLocation'),
+        onPress: () =>
+          navigation.navigate('SchoolPrayerTimes', {schoolId: firstSchool.id}),
+      }}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Lantern} from '../../../assets/Lantern';
+import {AppText} from '../../../components/AppText';
+import {HeroCard} from '../../../components/HeroCard';
+import {
+  SeasonHeadline,
+  type SeasonHeadlineProps,
+} from '../../../components/SeasonHeadline';
+import {SkeletonBlock, SkeletonRows} from '../../../components/Skeleton';
+import {Tag} from '../../../components/Tag';
+import {addCalendarDays} from '../../../domain/localDate';
+import {formatDate} from '../../../i18n/dates';
+
+type SeasonCardProps = Pick<SeasonHeadlineProps, 'season' | 'today'> & {
+  tag?: string;
+};
+
+/** What `today` is in `season`, as students see it, and the season's key dates. */
+export function SeasonCard({season, today, tag}: SeasonCardProps) {
+  const {t} = useTranslation();
+  const keyDates = [
+    {label: t('settings.season.firstDay'), dayOffset: 0},
+    {label: t('settings.season.lastDay'), dayOffset: season.dayCount - 1},
+    {label: t('settings.season.eid'), dayOffset: season.dayCount},
+  ];
+  return (
+    <HeroCard starCount={12} className="gap-3 px-[18px] pb-[18px]">
+      <View className="flex-row">
+        <View accessible aria-live="polite" className="flex-1 pt-[18px]">
+          <SeasonHeadline
+            season={season}
+            today={today}
+            subtitle={
+              <AppText color="white">
+                {t('settings.season.today', {
+                  date: formatDate(today, 'weekdayDayMonth'),
+                })}
+              </AppText>
+            }
+          />
+          {tag && <Tag tone="hero" label={tag} className="mt-2 self-start" />}
+        </View>
+        <View className="-me-2">
+          <Lantern size={80} cordLength={12} />
+        </View>
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 border-t border-white/20 pt-3">
+        {keyDates.map(({label, dayOffset}) => (
+          <View key={label} accessible>
+            <AppText variant="heading" color="white">
+              {formatDate(
+                addCalendarDays(season.startDate, dayOffset),
+                'dayMonth',
+              )}
+            </AppText>
+            <AppText variant="caption" color="heroMuted">
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </HeroCard>
+  );
+}
+
+export function SeasonSkeleton() {
+  return (
+    <>
+      <SkeletonBlock className="h-44 rounded-3xl" />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}
