@@ -45,7 +45,7 @@ export function InstitutionSettings({
         />
         <ListRow
           icon={Cup}
-          title={t('settings.seasons')}
+          title={t('seasons.title')} subtitle={t('seasons.subtitle')}
           onPress={() => navigation.navigate('Seasons')}
         />
       </RowGroup>
