@@ -1,6 +1,11 @@
 import {expect, test} from './support/fixtures';
 
-test("a later start of Ramadan renumbers a student's day", async ({institution, page, phone, openPhone}) => {
+test("a later start of Ramadan renumbers a student's day", async ({
+  institution,
+  page,
+  phone,
+  openPhone,
+}) => {
   const student = await institution.createStudent();
   const studentPhone = await openPhone();
   await studentPhone.signIn(student.email);
@@ -14,5 +19,7 @@ test("a later start of Ramadan renumbers a student's day", async ({institution, 
   await page.getByText('Ramadan dates saved').waitFor();
   await studentPhone.launchApp();
 
-  await expect(studentPhone.page.getByRole('heading', {name: 'Day 11'})).toBeVisible();
+  await expect(
+    studentPhone.page.getByRole('heading', {name: 'Day 11'}),
+  ).toBeVisible();
 });

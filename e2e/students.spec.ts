@@ -12,10 +12,17 @@ async function deactivateStudent(adminPhone: Phone, name: string) {
   await adminPhone.page.getByRole('button', {name: /Deactivated/}).waitFor();
 }
 
-test('the first student of an empty institution is listed and can sign in', async ({institution, page, phone, openPhone}) => {
+test('the first student of an empty institution is listed and can sign in', async ({
+  institution,
+  page,
+  phone,
+  openPhone,
+}) => {
   const email = createUniqueEmail();
   await phone.signIn(institution.adminEmail);
-  await expect(page.getByText('No students yet – add your first')).toBeVisible();
+  await expect(
+    page.getByText('No students yet – add your first'),
+  ).toBeVisible();
 
   await page.getByRole('button', {name: 'Add student'}).last().click();
   await page.getByRole('textbox', {name: 'Full name'}).fill('Hana Noor');
@@ -24,13 +31,19 @@ test('the first student of an empty institution is listed and can sign in', asyn
   await page.getByRole('radio', {name: 'Creative Arts'}).click();
   await phone.pressButton('Save');
   const studentPhone = await openPhone();
-  await expect(page.getByRole('button', {name: 'Hana Noor, Creative Arts'})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: 'Hana Noor, Creative Arts'}),
+  ).toBeVisible();
   await studentPhone.signIn(email);
 
   await expect(studentPhone.page.getByText('Salam, Hana')).toBeVisible();
 });
 
-test('a deactivated student cannot sign in', async ({institution, phone, openPhone}) => {
+test('a deactivated student cannot sign in', async ({
+  institution,
+  phone,
+  openPhone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(institution.adminEmail);
 
@@ -41,7 +54,11 @@ test('a deactivated student cannot sign in', async ({institution, phone, openPho
   await expect(studentPhone.page.getByText(ENROLMENT_MESSAGE)).toBeVisible();
 });
 
-test("a deactivated student leaves a classmate's leaderboard", async ({institution, phone, openPhone}) => {
+test("a deactivated student leaves a classmate's leaderboard", async ({
+  institution,
+  phone,
+  openPhone,
+}) => {
   const student = await institution.createStudent({displayName: 'Bilal Khan'});
   const classmate = await institution.createStudent();
   await institution.logActivities(student, ['fajr']);
@@ -57,13 +74,19 @@ test("a deactivated student leaves a classmate's leaderboard", async ({instituti
   await expect(row).toBeHidden();
 });
 
-test('deactivation signs out a student who has the leaderboard open', async ({institution, page, phone}) => {
+test('deactivation signs out a student who has the leaderboard open', async ({
+  institution,
+  page,
+  phone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(student.email);
   await phone.openTab('Leaderboard');
   await page.getByText('Live', {exact: true}).waitFor();
 
-  await institution.adminApi.send('PATCH', `/students/${student.id}`, {active: false});
+  await institution.adminApi.send('PATCH', `/students/${student.id}`, {
+    active: false,
+  });
 
   await expect(page.getByText(ENROLMENT_MESSAGE)).toBeVisible();
 });
@@ -73,13 +96,20 @@ test('deactivation ends a stored token', async ({institution, page, phone}) => {
   await phone.signIn(student.email);
   await page.goto('about:blank');
 
-  await institution.adminApi.send('PATCH', `/students/${student.id}`, {active: false});
+  await institution.adminApi.send('PATCH', `/students/${student.id}`, {
+    active: false,
+  });
   await phone.launchApp();
 
   await expect(page.getByText(ENROLMENT_MESSAGE)).toBeVisible();
 });
 
-test('a student signs in with the password that the admin issued', async ({institution, page, phone, openPhone}) => {
+test('a student signs in with the password that the admin issued', async ({
+  institution,
+  page,
+  phone,
+  openPhone,
+}) => {
   const student = await institution.createStudent();
   await phone.signIn(institution.adminEmail);
   await phone.pressButton(new RegExp(student.displayName));
@@ -89,7 +119,9 @@ test('a student signs in with the password that the admin issued', async ({insti
 
   const studentPhone = await openPhone();
   await studentPhone.launchApp();
-  await studentPhone.page.getByRole('textbox', {name: 'E-mail'}).fill(student.email);
+  await studentPhone.page
+    .getByRole('textbox', {name: 'E-mail'})
+    .fill(student.email);
   await studentPhone.pressButton('Use a password');
   await studentPhone.page.getByLabel('Password', {exact: true}).fill(password);
   await studentPhone.pressButton('Sign in');

@@ -52,7 +52,11 @@ export function useStudentList(query: StudentListQuery) {
     select: listStudentsInPages,
     // Offline, the previous result would stay on screen under filters that it does not match.
     placeholderData: isOnline ? keepPreviousData : undefined,
-    meta: {isTransient: Object.values(query).some(value => value !== null && value !== '')},
+    meta: {
+      isTransient: Object.values(query).some(
+        value => value !== null && value !== '',
+      ),
+    },
   });
 }
 

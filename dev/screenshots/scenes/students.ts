@@ -14,7 +14,9 @@ async function openEditForm({page, pressButton, t}: SceneContext) {
 }
 
 function pressSave({page, t}: SceneContext) {
-  return page.getByRole('button', {name: t('common.save'), exact: true}).click();
+  return page
+    .getByRole('button', {name: t('common.save'), exact: true})
+    .click();
 }
 
 defineScreenScenes('students', {login, apiPath: '/students'});
@@ -27,7 +29,10 @@ defineScene('students-long-names', {
     editResponses<ResponseBody<'GET /students'>>('/students', ({items}) => ({
       items: items.slice(0, 5).map((student, index) => ({
         ...student,
-        displayName: index < 2 ? 'Muhammad Abdurrahman Al-Husaini Wicaksono' : student.displayName,
+        displayName:
+          index < 2
+            ? 'Muhammad Abdurrahman Al-Husaini Wicaksono'
+            : student.displayName,
         active: index % 2 === 0,
       })),
       nextCursor: null,
@@ -42,9 +47,16 @@ defineScene('students-no-matches', {
   },
 });
 
-defineScene('students-club-filter', {login, open: ({pressButton, t}) => pressButton(t('students.filters.allClubs'))});
+defineScene('students-club-filter', {
+  login,
+  open: ({pressButton, t}) => pressButton(t('students.filters.allClubs')),
+});
 
-defineScreenScenes('student-add', {login, apiPath: '/schools', open: openAddForm});
+defineScreenScenes('student-add', {
+  login,
+  apiPath: '/schools',
+  open: openAddForm,
+});
 
 defineScene('student-add-invalid', {
   login,
@@ -61,7 +73,9 @@ defineScene('student-sibling', {
   open: async context => {
     const {page, t} = context;
     await openEditForm(context);
-    await page.getByRole('textbox', {name: t('students.fields.email')}).fill('siblings@example.org');
+    await page
+      .getByRole('textbox', {name: t('students.fields.email')})
+      .fill('siblings@example.org');
     await pressSave(context);
     await page.getByRole('dialog').waitFor();
   },
@@ -90,7 +104,11 @@ defineScene('student-deactivate', {
 
 defineScene('student-delete', {
   login,
-  prepare: ({editResponses}) => editResponses<object>(/^\/students\/./, student => ({...student, hasLogs: false})),
+  prepare: ({editResponses}) =>
+    editResponses<object>(/^\/students\/./, student => ({
+      ...student,
+      hasLogs: false,
+    })),
   open: async context => {
     await openEditForm(context);
     await context.pressButton(context.t('students.delete.action'));
@@ -107,7 +125,10 @@ defineScene('student-password-confirm', {
 
 defineScene('student-password-issued', {
   login,
-  prepare: ({page}) => page.route('/api/students/*/password', route => route.fulfill({json: {password: 'kwthzmrapd'}})),
+  prepare: ({page}) =>
+    page.route('/api/students/*/password', route =>
+      route.fulfill({json: {password: 'kwthzmrapd'}}),
+    ),
   open: async context => {
     const {page, pressButton, t} = context;
     await openEditForm(context);

@@ -6,7 +6,9 @@ import {enterText, pressButton} from '../../support/userActions';
 
 async function openActivityTypes(retiredFrom: string | null = null) {
   const {api} = await renderApp({profile: adminProfile});
-  api.state.sync.activityTypes.push(buildActivityType('custom_duha', 'Duha', 5, {isCustom: true, retiredFrom}));
+  api.state.sync.activityTypes.push(
+    buildActivityType('custom_duha', 'Duha', 5, {isCustom: true, retiredFrom}),
+  );
   await pressButton('Settings');
   await pressButton('Activities and coins');
   return api;
@@ -41,7 +43,9 @@ it('lists an added activity as starting tomorrow', async () => {
   await enterText('Times a day', '2');
   await pressButton('Save');
 
-  expect(await screen.findByLabelText('Tahajjud, Up to 2 times a day, 10 coins')).toBeVisible();
+  expect(
+    await screen.findByLabelText('Tahajjud, Up to 2 times a day, 10 coins'),
+  ).toBeVisible();
   expect(screen.getByText('Starts tomorrow')).toBeVisible();
 });
 

@@ -59,7 +59,10 @@ describe('Ramadan dates', () => {
     await pressControl('tab', '29 days');
     await pressButton('Save');
 
-    expect(api.state.settings.season).toMatchObject({startDate: '2027-02-09', dayCount: 29});
+    expect(api.state.settings.season).toMatchObject({
+      startDate: '2027-02-09',
+      dayCount: 29,
+    });
   });
 
   it('asks before discarding an edit', async () => {
@@ -118,13 +121,16 @@ describe('schools', () => {
   });
 
   it('explains a duplicate name', async () => {
-    api.handlers['POST /schools'] = () => refuseRequest(409, 'school_name_taken', {name: 'taken'});
+    api.handlers['POST /schools'] = () =>
+      refuseRequest(409, 'school_name_taken', {name: 'taken'});
     await openSettings(/^Schools/);
 
     await pressButton('Add school');
     await saveSchoolName("Al-Noor Boys' School");
 
-    expect(screen.getByText('A school already has this name')).toBeOnTheScreen();
+    expect(
+      screen.getByText('A school already has this name'),
+    ).toBeOnTheScreen();
   });
 
   it('deletes an empty school after a confirmation', async () => {

@@ -39,7 +39,16 @@ it('sends normalised fields', async () => {
 
   await pressButton('Save');
 
-  expect(listSentStudents()).toEqual([{displayName: 'Hana Noor', email: 'hana@example.org', schoolId: 'school-girls', clubId: 7, className: '8A', active: true}]);
+  expect(listSentStudents()).toEqual([
+    {
+      displayName: 'Hana Noor',
+      email: 'hana@example.org',
+      schoolId: 'school-girls',
+      clubId: 7,
+      className: '8A',
+      active: true,
+    },
+  ]);
 });
 
 it('returns to a list that shows the new student', async () => {
@@ -81,7 +90,9 @@ it('asks before discarding typed text', async () => {
 it('enrols a confirmed sibling on an enrolled address', async () => {
   await fillForm('amina@example.org');
   await pressButton('Save');
-  expect(await screen.findByText(/already used by Amina Rahman/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/already used by Amina Rahman/),
+  ).toBeOnTheScreen();
 
   await pressButton('Yes, a sibling');
 
@@ -98,12 +109,16 @@ it('enrols nobody when the sibling question is cancelled', async () => {
 });
 
 it("shows the server's refusal at its field", async () => {
-  api.handlers['POST /students'] = () => refuseRequest(409, 'email_in_use', {email: 'in use'});
+  api.handlers['POST /students'] = () =>
+    refuseRequest(409, 'email_in_use', {email: 'in use'});
   await fillForm();
 
   await pressButton('Save');
 
-  expect(screen.getByLabelText('E-mail')).toHaveProp('accessibilityHint', 'This address belongs to an administrator');
+  expect(screen.getByLabelText('E-mail')).toHaveProp(
+    'accessibilityHint',
+    'This address belongs to an administrator',
+  );
 });
 
 it('can save the same input after a lost connection', async () => {

@@ -15,7 +15,9 @@ beforeEach(async () => {
 });
 
 function listSentChanges() {
-  return api.listRequests('PATCH /students/{studentId}').map(request => request.body);
+  return api
+    .listRequests('PATCH /students/{studentId}')
+    .map(request => request.body);
 }
 
 async function requestClubChange() {
@@ -37,7 +39,9 @@ it("sends only its own edit after another admin's change has loaded", async () =
 });
 
 it('shows the conversion before it changes the club', async () => {
-  api.handlers['GET /students/{studentId}/club-change'] = () => ({conversion: {clubCoinsIn: 125, rate: '0.1200', skillCoinsOut: '15.0000'}});
+  api.handlers['GET /students/{studentId}/club-change'] = () => ({
+    conversion: {clubCoinsIn: 125, rate: '0.1200', skillCoinsOut: '15.0000'},
+  });
 
   await requestClubChange();
 
@@ -85,7 +89,8 @@ describe('deletion', () => {
   });
 
   it('explains a refusal', async () => {
-    api.handlers['DELETE /students/{studentId}'] = () => refuseRequest(409, 'student_has_logs');
+    api.handlers['DELETE /students/{studentId}'] = () =>
+      refuseRequest(409, 'student_has_logs');
 
     await pressButton('Delete student');
     await pressButton('Delete');
@@ -101,11 +106,15 @@ describe('an issued password', () => {
   });
 
   it('is shared with the address that it belongs to', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({action: 'sharedAction'});
+    const share = jest
+      .spyOn(Share, 'share')
+      .mockResolvedValue({action: 'sharedAction'});
 
     await pressButton('Share');
 
-    expect(share).toHaveBeenCalledWith({message: `Qandil sign-in for Bilal Khan\nE-mail: bilal@example.org\nPassword: ${ISSUED_PASSWORD}`});
+    expect(share).toHaveBeenCalledWith({
+      message: `Qandil sign-in for Bilal Khan\nE-mail: bilal@example.org\nPassword: ${ISSUED_PASSWORD}`,
+    });
   });
 
   it('is shown only once', async () => {

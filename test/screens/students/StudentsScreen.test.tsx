@@ -37,7 +37,9 @@ it('shows the class and the club of a student', async () => {
 });
 
 it('counts only active students in the header', async () => {
-  api.state.students.items.push(buildStudent({id: 'student-jamal', active: false}));
+  api.state.students.items.push(
+    buildStudent({id: 'student-jamal', active: false}),
+  );
 
   await openStudents();
 
@@ -87,7 +89,9 @@ it.each([
 });
 
 it('loads the next page at the end of the list', async () => {
-  api.state.students.items = Array.from({length: 60}, (_, index) => buildStudent({id: `student-${index}`}));
+  api.state.students.items = Array.from({length: 60}, (_, index) =>
+    buildStudent({id: `student-${index}`}),
+  );
   await openStudents();
 
   fireEvent(screen.getAllByText('Amina Rahman')[0]!, 'endReached');
@@ -120,7 +124,9 @@ describe('offline', () => {
   it('opens a student who was only listed', async () => {
     await pressButton(/^Bilal Khan/);
 
-    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('bilal@example.org');
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+      'bilal@example.org',
+    );
   });
 
   it('does not present the cached list as a search result', async () => {

@@ -45,7 +45,8 @@ export function InstitutionSettings({
         />
         <ListRow
           icon={Cup}
-          title={t('seasons.title')} subtitle={t('seasons.subtitle')}
+          title={t('seasons.title')}
+          subtitle={t('seasons.subtitle')}
           onPress={() => navigation.navigate('Seasons')}
         />
       </RowGroup>
