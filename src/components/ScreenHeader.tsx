@@ -9,6 +9,9 @@ import {FIXED_BAR_FONT_SCALE} from '../constants/typography';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
+/** A longer title, such as a full name, uses a smaller size to fit two lines. */
+const LONG_TITLE_LENGTH = 24;
+
 type ScreenHeaderProps = PropsWithChildren<{
   title: string;
   subtitle?: string;
@@ -50,7 +53,7 @@ export function ScreenHeader({
         <View className="flex-1">
           <AppText
             role="heading"
-            variant="title"
+            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
             numberOfLines={2}
             maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
             {title}
