@@ -10,6 +10,7 @@ import type {
 /** Records registrations and the schedule in memory, and emits test messages. */
 export class FakePushService implements PushService {
   isPermissionGranted = true;
+  areExactAlarmsPermitted = true;
   registrationCount = 0;
   openSettingsCount = 0;
   readonly scheduledNotifications = new Map<string, LocalNotification>();
@@ -26,6 +27,14 @@ export class FakePushService implements PushService {
 
   async openSettings(): Promise<void> {
     this.openSettingsCount += 1;
+  }
+
+  async canScheduleExactAlarms(): Promise<boolean> {
+    return this.areExactAlarmsPermitted;
+  }
+
+  openAlarmSettings(): Promise<void> {
+    return this.openSettings();
   }
 
   onMessage(type: PushMessageType, listener: PushMessageListener): () => void {

@@ -3,5 +3,7 @@ import type {FakePushService} from '../fakes/FakePushService';
 
 /** Returns a handle to the preview's fake, whose `evaluate` runs in the browser. */
 export function getPushService(page: Page) {
-  return page.evaluateHandle<FakePushService>('window.qandilPreview.pushService');
+  return page.evaluateHandle<FakePushService>(
+    'window.qandilPreview.pushService',
+  );
 }

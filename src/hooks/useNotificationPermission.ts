@@ -3,15 +3,30 @@ import {useDependencies} from './useDependencies';
 
 const PERMISSION_KEY = ['notificationPermission'];
 
-/** Undefined until it is known. It is read again on return to the foreground. */
+/** A system setting is readable offline, and can change while the app is in the background. */
+const systemSettingOptions = {
+  networkMode: 'always',
+  refetchOnWindowFocus: 'always',
+  meta: {isTransient: true},
+} as const;
+
+/** Returns undefined until the setting has been read. */
+export function useCanScheduleExactAlarms(): boolean | undefined {
+  const {pushService} = useDependencies();
+  return useQuery({
+    queryKey: ['exactAlarmPermission'],
+    queryFn: () => pushService.canScheduleExactAlarms(),
+    ...systemSettingOptions,
+  }).data;
+}
+
+/** Returns undefined until the setting has been read. */
 export function useHasNotificationPermission(): boolean | undefined {
   const {pushService} = useDependencies();
   return useQuery({
     queryKey: PERMISSION_KEY,
     queryFn: () => pushService.hasPermission(),
-    networkMode: 'always',
-    refetchOnWindowFocus: 'always',
-    meta: {isTransient: true},
+    ...systemSettingOptions,
   }).data;
 }
 

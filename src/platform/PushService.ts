@@ -23,6 +23,9 @@ export interface PushService {
   register(): Promise<boolean>;
   hasPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
+  /** When false, Android may deliver a notification late. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
   /**
    * Subscribes to messages and returns the unsubscribe function. A press that
    * has no listener yet, as on a cold start, goes to the first subscriber.

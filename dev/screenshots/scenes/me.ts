@@ -43,6 +43,18 @@ defineScene('me-permissionDenied', {
   },
 });
 
+defineScene('me-inexactAlarms', {
+  login: 'student',
+  open: async context => {
+    await openMe(context);
+    const pushService = await getPushService(context.page);
+    await pushService.evaluate(fake => {
+      fake.areExactAlarmsPermitted = false;
+    });
+    await enableDailyReminder(context);
+  },
+});
+
 defineScene('me-longNameNoCoordinates', {
   login: 'student',
   prepare: ({editResponses}) =>
@@ -73,11 +85,15 @@ defineScene('me-signOutOffline', {
 
 defineScene('password-empty', {login: 'student', open: openPassword});
 
-defineScene('password-invalid', {login: 'student', open: context => submitPassword(context, 'dates')});
+defineScene('password-invalid', {
+  login: 'student',
+  open: context => submitPassword(context, 'dates'),
+});
 
 defineScene('password-error', {
   login: 'student',
-  prepare: ({failRequests}) => failRequests('/me/password', 409, 'password_in_use'),
+  prepare: ({failRequests}) =>
+    failRequests('/me/password', 409, 'password_in_use'),
   open: context => submitPassword(context, 'dates and water'),
 });
 

@@ -5,7 +5,10 @@ import {defineScene, defineScreenScenes} from '../support/scenes';
 
 async function openMyRamadan({openTab, page, t}: SceneContext) {
   await openTab('Me');
-  await page.getByRole('button', {name: t('myRamadan.title')}).last().click();
+  await page
+    .getByRole('button', {name: t('myRamadan.title')})
+    .last()
+    .click();
 }
 
 async function openDay(context: SceneContext) {
@@ -13,9 +16,18 @@ async function openDay(context: SceneContext) {
   await context.pressButton(context.t('myRamadan.day', {day: 11}));
 }
 
-defineScreenScenes('myRamadan', {login: 'student', apiPath: '/sync/state', height: 1700, open: openMyRamadan});
+defineScreenScenes('myRamadan', {
+  login: 'student',
+  apiPath: '/sync/state',
+  height: 1700,
+  open: openMyRamadan,
+});
 
-defineScene('myRamadan-empty', {login: 'newStudent', height: 1250, open: openMyRamadan});
+defineScene('myRamadan-empty', {
+  login: 'newStudent',
+  height: 1250,
+  open: openMyRamadan,
+});
 
 defineScene('myRamadan-lastTenNights', {
   login: 'student',
@@ -26,7 +38,9 @@ defineScene('myRamadan-lastTenNights', {
         season.startDate = addCalendarDays(season.startDate, -14);
         season.dayCount = 29;
       }
-      const logs = state.logs.map(log => ({...log, quantity: log.quantity && 80}));
+      const logs = state.logs
+        .filter(log => ['fajr', 'quran', 'dhikr'].includes(log.typeCode))
+        .map(log => ({...log, quantity: log.quantity && 80}));
       return {...state, logs};
     }),
   open: openMyRamadan,

@@ -33,15 +33,27 @@ definePrayerTimesScene('empty', 'newAdmin');
 
 definePrayerTimesScene('offline', 'admin', ({goOffline}) => goOffline());
 
-definePrayerTimesScene('invalid', 'newAdmin', ({pressButton, t}) => pressButton(t('prayerTimes.save')));
+definePrayerTimesScene('invalid', 'newAdmin', ({pressButton, t}) =>
+  pressButton(t('prayerTimes.save')),
+);
 
-definePrayerTimesScene('polar', 'newAdmin', context => enterCoordinates(context, '-84.5, 15.63'));
+definePrayerTimesScene('polar', 'newAdmin', context =>
+  enterCoordinates(context, '-84.5, 15.63'),
+);
 
-definePrayerTimesScene('methods', 'admin', ({pressButton, t}) => pressButton(t('prayerTimes.method')));
+definePrayerTimesScene('methods', 'admin', ({pressButton, t}) =>
+  pressButton(t('prayerTimes.method')),
+);
 
-definePrayerTimesScene('remove', 'admin', ({pressButton, t}) => pressButton(t('prayerTimes.remove')));
+definePrayerTimesScene('remove', 'admin', ({pressButton, t}) =>
+  pressButton(t('prayerTimes.remove')),
+);
 
-definePrayerTimesScene('error', 'admin', async ({failRequests, pressButton, t}) => {
-  await failRequests(/prayer-settings$/);
-  await pressButton(t('prayerTimes.save'));
-});
+definePrayerTimesScene(
+  'error',
+  'admin',
+  async ({failRequests, pressButton, t}) => {
+    await failRequests(/prayer-settings$/);
+    await pressButton(t('prayerTimes.save'));
+  },
+);

@@ -60,6 +60,8 @@ export function createNotifeePushService(): PushService {
     },
     hasPermission,
     openSettings,
+    canScheduleExactAlarms,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     onMessage: (type, listener) => emitter.subscribe(type, listener),
     schedule: scheduleNotifications,
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
@@ -83,12 +85,9 @@ function openSettings(): Promise<void> {
     : Linking.openSettings();
 }
 
-async function getAlarmType(): Promise<AlarmType> {
+async function canScheduleExactAlarms(): Promise<boolean> {
   const {android} = await notifee.getNotificationSettings();
-  // notifee silently drops an exact alarm that the user has not permitted.
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
 async function scheduleNotifications(
@@ -101,7 +100,10 @@ async function scheduleNotifications(
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  const alarmType = await getAlarmType();
+  // notifee silently drops an exact alarm that the user has not permitted.
+  const alarmType = (await canScheduleExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   for (const notification of notifications) {
     // notifee throws on a timestamp that elapsed during the preceding calls.
     if (notification.timestamp > Date.now()) {

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppearanceRow} from '../../components/AppearanceRow';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
@@ -11,8 +11,10 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Lock, ShieldTick} from '../../constants/icons';
+import {FIXED_BAR_FONT_SCALE} from '../../constants/typography';
 import {useSession} from '../../hooks/useSession';
 import {requestSync} from '../../sync/studentSync';
+import {ClubTag} from './components/ClubTag';
 import {ProfileHeader} from './components/ProfileHeader';
 import {RecordRows} from './components/RecordRows';
 import {ReminderRows} from './components/ReminderRows';
@@ -22,10 +24,12 @@ export function MeScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {hasPassword} = useSession().profile;
+  const hasLargeText = useWindowDimensions().fontScale > FIXED_BAR_FONT_SCALE;
   return (
     <Screen>
-      <ProfileHeader />
+      <ProfileHeader isCompact={hasLargeText} />
       <ScreenScrollView onRefresh={requestSync}>
+        {hasLargeText && <ClubTag />}
         <SectionHeader title={t('reminders.title')} />
         <ReminderRows />
         <SectionHeader title={t('me.myRecord')} />

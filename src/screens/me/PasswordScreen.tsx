@@ -99,6 +99,7 @@ export function PasswordScreen() {
           name="confirmation"
           label={t('me.password.confirmation')}
           enterKeyHint="done"
+          // A second request would invalidate the token of the first.
           readOnly={changePassword.isPending}
           onSubmitEditing={() => submitForm()}
         />

@@ -191,3 +191,10 @@ it('explains why prayer reminders are unavailable without coordinates', async ()
     screen.getByText('Your school has not set its prayer times yet'),
   ).toBeOnTheScreen();
 });
+
+it('offers the alarm settings when exact alarms are not permitted', async () => {
+  pushService.areExactAlarmsPermitted = false;
+  await enableDailyReminder();
+  await pressButton('Allow');
+  expect(pushService.openSettingsCount).toBe(1);
+});

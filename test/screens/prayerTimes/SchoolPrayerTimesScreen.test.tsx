@@ -11,7 +11,9 @@ const MALAPPURAM = '11.05, 76.07';
 /** Opens the last school of an institution whose time zone is Asia/Kolkata. */
 async function openPrayerTimes(prayerSettings: PrayerSettings | null = null) {
   const api = new InMemoryApi();
-  const school = Object.assign(api.state.settings.schools.at(-1)!, {prayerSettings});
+  const school = Object.assign(api.state.settings.schools.at(-1)!, {
+    prayerSettings,
+  });
   await renderApp({api, profile: adminProfile});
   await pressButton('Settings');
   await pressButton(/^Schools/);
@@ -49,7 +51,9 @@ it('refuses text that is not coordinates', async () => {
   await openPrayerTimes();
   await enterText('Coordinates', 'Malappuram');
   await pressButton('Save prayer times');
-  expect(screen.getByText('Enter two numbers, like 11.05, 76.07')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Enter two numbers, like 11.05, 76.07'),
+  ).toBeOnTheScreen();
 });
 
 it('warns of a longitude that does not suit the time zone', async () => {

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../components/Avatar';
 import {ScreenHeader} from '../../../components/ScreenHeader';
-import {Tag} from '../../../components/Tag';
 import {useSession} from '../../../hooks/useSession';
-import {getClubName} from '../../../i18n/clubs';
+import {ClubTag} from './ClubTag';
 
-export function ProfileHeader() {
+/** `isCompact` omits the avatar and the club, so that large text fits. */
+export function ProfileHeader({isCompact}: {isCompact: boolean}) {
   const {t} = useTranslation();
   const {displayName, schoolName, className, clubId} = useSession().profile;
   const classLabel = className && t('me.className', {name: className});
@@ -13,16 +13,10 @@ export function ProfileHeader() {
     <ScreenHeader
       title={displayName}
       subtitle={[schoolName, classLabel].filter(Boolean).join(' · ')}
-      leading={<Avatar name={displayName} clubId={clubId} size={64} />}
-      details={
-        clubId !== null && (
-          <Tag
-            tone="info"
-            label={getClubName(clubId)}
-            className="mt-1.5 self-start"
-          />
-        )
+      leading={
+        !isCompact && <Avatar name={displayName} clubId={clubId} size={64} />
       }
+      details={!isCompact && <ClubTag />}
     />
   );
 }

@@ -23,7 +23,7 @@ export function RecordRows() {
       />
       <ListRow
         icon={Coin}
-        title={t('me.exchangeHistory')}
+        title={t('market.history')}
         onPress={() => navigation.navigate('ExchangeHistory')}
       />
     </RowGroup>

@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {RowGroup} from '../../../components/RowGroup';
 import {Notification, SunFog} from '../../../constants/icons';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useSession} from '../../../hooks/useSession';
 import {
   updateReminderSettings,
   useReminderSettings,
 } from '../../../store/reminderSettingsStore';
 import {useStudentStore} from '../../../store/studentStore';
+import {InexactAlarmBanner} from './InexactAlarmBanner';
 import {ReminderRow} from './ReminderRow';
 import {ReminderTimeButton} from './ReminderTimeButton';
 
@@ -17,23 +19,34 @@ export function ReminderRows() {
   const lacksCoordinates = useStudentStore(
     ({snapshot}) => snapshot?.prayerSettings === null,
   );
+  const isNarrowLayout = useIsNarrowLayout();
+  const timeButton = (
+    <ReminderTimeButton
+      variant={isNarrowLayout ? 'row' : 'tag'}
+      time={settings.reminderTime}
+      onChange={reminderTime =>
+        updateReminderSettings(profile.id, {reminderTime})
+      }
+    />
+  );
   return (
-    <RowGroup>
-      <ReminderRow setting="dailyReminder" icon={Notification}>
-        <ReminderTimeButton
-          time={settings.reminderTime}
-          onChange={reminderTime =>
-            updateReminderSettings(profile.id, {reminderTime})
+    <>
+      <RowGroup>
+        <ReminderRow setting="dailyReminder" icon={Notification}>
+          {!isNarrowLayout && timeButton}
+        </ReminderRow>
+        {isNarrowLayout && timeButton}
+        <ReminderRow
+          setting="prayerReminders"
+          icon={SunFog}
+          unavailableReason={
+            lacksCoordinates ? t('reminders.needsCoordinates') : undefined
           }
         />
-      </ReminderRow>
-      <ReminderRow
-        setting="prayerReminders"
-        icon={SunFog}
-        unavailableReason={
-          lacksCoordinates ? t('reminders.needsCoordinates') : undefined
-        }
-      />
-    </RowGroup>
+      </RowGroup>
+      {(settings.dailyReminder || settings.prayerReminders) && (
+        <InexactAlarmBanner />
+      )}
+    </>
   );
 }

@@ -12,7 +12,7 @@ import {
   selectActivityTypes,
   useStudentStore,
 } from '../../../store/studentStore';
-import {formatLogTotals} from './formatLogTotals';
+import {formatLogTotals} from '../formatTotals';
 
 export function ActivityTotals({logs}: {logs: CountedLog[]}) {
   const {t} = useTranslation();

@@ -2,10 +2,11 @@ import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {tones} from '../../../components/tones';
 import type {DayRecord} from '../../../domain/monthRecord';
 import {DayStatusMark} from './DayStatusMark';
 import {dayTones} from './dayTones';
+
+const NIGHT_SKY_TONE = {background: 'bg-ink/30', color: 'white'} as const;
 
 type DayButtonProps = {
   day: DayRecord;
@@ -21,7 +22,8 @@ export function DayButton({
 }: DayButtonProps) {
   const {t} = useTranslation();
   const {background, color} =
-    isOnNightSky && day.logCount === 0 ? tones.hero : dayTones[day.status];
+    isOnNightSky && day.logCount === 0 ? NIGHT_SKY_TONE : dayTones[day.status];
+  const todayBorder = isOnNightSky ? 'border-white' : 'border-foreground';
   const labelParts = [
     t('myRamadan.day', {day: day.ramadanDay}),
     day.isToday && t('myRamadan.today'),
@@ -33,13 +35,14 @@ export function DayButton({
       aria-label={labelParts.filter(Boolean).join(', ')}
       disabled={day.status === 'future'}
       onPress={() => onSelect(day)}
-      className="w-1/5 p-[3px] active:opacity-60">
+      className={clsx(
+        'w-1/5 rounded-[19px] border-2 p-px active:opacity-60',
+        day.isToday ? todayBorder : 'border-transparent',
+      )}>
       <View
         className={clsx(
-          'min-h-[46px] grow items-center justify-center rounded-2xl border-2',
+          'min-h-[46px] grow items-center justify-center rounded-2xl',
           background,
-          !day.isToday && 'border-transparent',
-          day.isToday && (isOnNightSky ? 'border-gold' : 'border-foreground'),
         )}>
         <AppText variant="label" color={color}>
           {day.ramadanDay}

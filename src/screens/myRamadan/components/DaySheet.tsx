@@ -14,7 +14,7 @@ import {
   selectActivityTypes,
   useStudentStore,
 } from '../../../store/studentStore';
-import {formatLogTotals} from './formatLogTotals';
+import {formatLogTotals} from '../formatTotals';
 
 type DaySheetProps = {day: DayRecord; isLoggable: boolean; onClose: () => void};
 

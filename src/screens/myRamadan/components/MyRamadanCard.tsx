@@ -7,7 +7,7 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {listDayRecords} from '../../../domain/monthRecord';
-import {countQuranPages, QURAN_PAGE_COUNT} from '../../../domain/quranProgress';
+import {countQuranPages} from '../../../domain/quranProgress';
 import {getRamadanDay} from '../../../domain/season';
 import {useToday} from '../../../hooks/useToday';
 import {
@@ -15,6 +15,7 @@ import {
   selectSeason,
   useStudentStore,
 } from '../../../store/studentStore';
+import {formatQuranPages} from '../formatTotals';
 import {dayTones} from './dayTones';
 
 /** The month at a glance. A new log re-renders it only when a status or the page count changes. */
@@ -38,8 +39,7 @@ export function MyRamadanCard() {
   const currentDay = season && getRamadanDay(season, today);
   const title = t('myRamadan.title');
   const summary = t('myRamadan.quran.summary', {
-    pages,
-    total: QURAN_PAGE_COUNT,
+    pages: formatQuranPages(pages),
   });
   return (
     <Pressable

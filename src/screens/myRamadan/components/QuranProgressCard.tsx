@@ -10,6 +10,7 @@ import {
   QURAN_PAGE_COUNT,
   type QuranProgress,
 } from '../../../domain/quranProgress';
+import {formatQuranPages} from '../formatTotals';
 
 type QuranProgressProps = {progress: QuranProgress};
 
@@ -44,10 +45,7 @@ export function QuranProgressCard({progress}: QuranProgressProps) {
             {title}
           </AppText>
           <AppText variant="title">
-            {t('myRamadan.quran.pages', {
-              pages: progress.pagesRead,
-              total: QURAN_PAGE_COUNT,
-            })}
+            {formatQuranPages(progress.pagesRead)}
           </AppText>
         </View>
       </View>

@@ -1,6 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
@@ -8,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {UnsavedChangesGuard} from '../../../components/UnsavedChangesGuard';
+import {useGoBackWhen} from '../../../hooks/useGoBackWhen';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSavePrayerSettings} from '../../../hooks/usePrayerSettings';
 import type {Schemas} from '../../../services/apiTypes';
@@ -30,7 +29,6 @@ export function PrayerSettingsForm({
   institution,
 }: PrayerSettingsFormProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const saveSettings = useSavePrayerSettings(school.id);
   const {control, formState, handleSubmit, reset, setValue, watch} = useForm({
@@ -46,12 +44,7 @@ export function PrayerSettingsForm({
     }),
   );
 
-  // An effect runs after UnsavedChangesGuard has rendered without changes.
-  useEffect(() => {
-    if (saveSettings.isSuccess) {
-      navigation.goBack();
-    }
-  }, [navigation, saveSettings.isSuccess]);
+  useGoBackWhen(saveSettings.isSuccess);
 
   return (
     <>
