@@ -40,7 +40,7 @@ export function App({dependencies}: {dependencies: AppDependencies}) {
     <DependenciesContext value={dependencies}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <KeyboardProvider>
+          <KeyboardProvider preload={false}>
             <ThemeProvider>
               <ErrorBoundary FallbackComponent={CrashFallback}>
                 {isInitialized ? <AppNavigation /> : <NightSky starCount={0} />}

@@ -1,4 +1,4 @@
-import {memo, useId} from 'react';
+import {memo, useId, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {fixedColors} from '../constants/theme';
@@ -38,9 +38,16 @@ export const NightSky = memo(function NightSkyView({
   starCount?: number;
 }) {
   const gradientId = useId();
+  // react-native-svg keeps a percentage-sized shape at its first size, so a resize remounts the Svg.
+  const [sizeKey, setSizeKey] = useState('');
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%">
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-0"
+      onLayout={({nativeEvent: {layout}}) =>
+        setSizeKey(`${layout.width}x${layout.height}`)
+      }>
+      <Svg key={sizeKey} width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
             <Stop offset={0} stopColor={fixedColors.heroStart} />

@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import {Pressable, View} from 'react-native';
 import {InfoCircle, type IconGlyph} from '../constants/icons';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {tones, type Tone} from './tones';
@@ -21,6 +22,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const {background, color} = tones[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
       className={clsx(

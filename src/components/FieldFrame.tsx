@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {AppText} from './AppText';
 
 export type FieldProps = {
@@ -20,6 +21,7 @@ export function FieldFrame({
   isFocused = false,
   children,
 }: FieldFrameProps) {
+  useAnnouncement(error);
   const validBorder = isFocused ? 'border-focus' : 'border-outline';
   return (
     <View className="gap-1">

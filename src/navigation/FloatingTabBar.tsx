@@ -38,14 +38,18 @@ function ContentFade() {
   const {colors} = useTheme();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 1 1"
+        preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={colors.page} stopOpacity={0} />
             <Stop offset={0.7} stopColor={colors.page} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

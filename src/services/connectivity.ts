@@ -8,6 +8,8 @@ export function monitorConnectivity(apiBaseUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl}/health`,
     reachabilityTest: async response => response.ok,
+    reachabilityLongTimeout: 300_000,
+    reachabilityShortTimeout: 10_000,
     useNativeReachability: false,
   });
   onlineManager.setEventListener(setOnline =>

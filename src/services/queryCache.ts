@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryClient} from '@tanstack/react-query';
-import type {PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import packageManifest from '../../package.json';
 import {hasErrorCode, isRetryableError} from './ApiError';
 
@@ -14,9 +17,29 @@ declare module '@tanstack/react-query' {
 
 const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
+/** Android cannot read a stored value over 2 MB. Arabic takes two bytes a character. */
+export const MAX_CACHE_LENGTH = 800_000;
+
+/** Serializes the most recently updated queries that fit in MAX_CACHE_LENGTH. */
+export function serializeCache(client: PersistedClient): string {
+  let totalLength = 0;
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(query => {
+      const nextLength = totalLength + JSON.stringify(query).length;
+      if (nextLength > MAX_CACHE_LENGTH) {
+        return false;
+      }
+      totalLength = nextLength;
+      return true;
+    });
+  return JSON.stringify({...client, clientState: {mutations: [], queries}});
+}
+
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'qandil.queryCache',
+  serialize: serializeCache,
 });
 
 export function createQueryClient(): QueryClient {
@@ -47,7 +70,6 @@ export function createPersistOptions(
     dehydrateOptions: {
       shouldDehydrateQuery: query =>
         query.state.data !== undefined && !query.meta?.isTransient,
-      shouldDehydrateMutation: () => false,
     },
   };
 }

@@ -4,6 +4,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {layoutDirections} from '../../../constants/theme';
 import {normalizeDigits} from '../../../domain/numberInput';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {CODE_LENGTH} from '../../../validation/signIn';
 
 type CodeFieldProps = {
@@ -15,6 +16,7 @@ type CodeFieldProps = {
 /** One invisible input over the digit boxes, so that paste and autofill work. */
 export function CodeField({code, error, onChange}: CodeFieldProps) {
   const {t} = useTranslation();
+  useAnnouncement(error);
   const restingBorder = error ? 'border-error' : 'border-outline';
   return (
     <View className="gap-2">
