@@ -2,21 +2,23 @@ import {memo, useId, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {fixedColors} from '../constants/theme';
+import {useTheme} from '../hooks/useTheme';
 
-/** Each star is [x in percent, y in percent, radius, opacity]. */
+/** Each star is [x in percent, y in percent, radius, opacity]. The first 8 avoid a card's text. */
 const stars = [
-  [52, 20, 1.3, 0.7],
+  [66, 22, 1.2, 0.7],
   [93, 17, 1.3, 0.6],
   [62, 6, 1.1, 0.4],
   [74, 38, 1, 0.5],
+  [97, 44, 0.9, 0.6],
+  [83, 7, 1, 0.7],
+  [72, 13, 0.9, 0.6],
+  [52, 5, 0.9, 0.5],
   [6, 6, 1.2, 0.5],
   [32, 5, 1.4, 0.7],
-  [97, 44, 0.9, 0.6],
   [44, 9, 0.8, 0.5],
-  [83, 7, 1, 0.7],
   [19, 12, 0.9, 0.4],
   [3, 30, 1, 0.7],
-  [66, 27, 0.8, 0.5],
   [27, 22, 1.4, 0.5],
   [36, 31, 0.9, 0.4],
   [12, 46, 1.3, 0.6],
@@ -24,11 +26,7 @@ const stars = [
   [22, 57, 0.8, 0.4],
   [70, 54, 1.3, 0.7],
   [5, 64, 0.9, 0.5],
-  [79, 68, 0.9, 0.5],
-  [30, 66, 1, 0.5],
   [95, 76, 1, 0.4],
-  [13, 79, 1.2, 0.3],
-  [72, 14, 0.9, 0.6],
 ] as const;
 
 /** The hero gradient, filling its parent. `starCount` defaults to every star. */
@@ -38,6 +36,7 @@ export const NightSky = memo(function NightSkyView({
   starCount?: number;
 }) {
   const gradientId = useId();
+  const {isRtl} = useTheme();
   // react-native-svg keeps a percentage-sized shape at its first size, so a resize remounts the Svg.
   const [sizeKey, setSizeKey] = useState('');
   return (
@@ -59,7 +58,7 @@ export const NightSky = memo(function NightSkyView({
         {stars.slice(0, starCount).map(([x, y, radius, opacity]) => (
           <Circle
             key={x}
-            cx={`${x}%`}
+            cx={`${isRtl ? 100 - x : x}%`}
             cy={`${y}%`}
             r={radius}
             fill={fixedColors.white}

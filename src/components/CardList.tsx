@@ -56,7 +56,8 @@ export function CardList<Item>({
         <View
           className={clsx(
             'mx-5 border-x border-cardBorder bg-card px-4',
-            index === 0 && 'rounded-t-3xl border-t pt-1',
+            // The overlap hides the seam that a fractional row offset leaves.
+            index === 0 ? 'rounded-t-3xl border-t pt-1' : '-mt-px pt-px',
             index === items.length - 1 && 'rounded-b-3xl border-b pb-1',
           )}>
           {index > 0 && <Divider />}
