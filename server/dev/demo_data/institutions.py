@@ -1,9 +1,10 @@
-"""The demo's institutions, schools and names."""
+"""The demo's institutions and schools."""
 
 from typing import NamedTuple
 
 from tzlocal import get_localzone_name
 
+from dev.demo_data import names
 from dev.logins import LOGINS
 
 
@@ -22,9 +23,6 @@ class DemoInstitution(NamedTuple):
     last_names: str = ""
 
 
-FEMALE_NAMES = "Aisha Fatima Hafsa Hana Iman Khadija Layla Maryam Nadia Noor Safiya Salma Zainab"
-MALE_NAMES = "Adam Bilal Faris Hamza Hassan Ibrahim Idris Ismail Omar Sami Tariq Yusuf Zayd"
-
 MAIN_INSTITUTION = DemoInstitution(
     name="Al-Noor Academy",
     # The developer's own zone, so that the server's today is the device's today.
@@ -32,11 +30,11 @@ MAIN_INSTITUTION = DemoInstitution(
     admin_name="Sumayya Qureshi",
     admin_email=LOGINS["admin"],
     schools=(
-        DemoSchool("Al-Noor Girls' School", 58, FEMALE_NAMES),
-        DemoSchool("Al-Noor Boys' School", 46, MALE_NAMES),
-        DemoSchool("Al-Noor Hifz College", 20, MALE_NAMES),
+        DemoSchool("Al-Noor Girls' School", 58, names.FEMALE_NAMES),
+        DemoSchool("Al-Noor Boys' School", 46, names.MALE_NAMES),
+        DemoSchool("Al-Noor Hifz College", 20, names.COLLEGE_MALE_NAMES),
     ),
-    last_names="Abdi Ahmed Ali Aziz Begum Farouk Haddad Hussain Karim Khan Malik Osman Siddiqui",
+    last_names=names.LAST_NAMES,
 )
 INSTITUTIONS = (
     MAIN_INSTITUTION,
@@ -46,10 +44,10 @@ INSTITUTIONS = (
         admin_name="Ahmad Fauzi",
         admin_email="admin.darul-hikmah@example.org",
         schools=(
-            DemoSchool("MTs Darul Hikmah Putri", 38, "Annisa Dewi Fitri Nabila Nurul Siti Zahra"),
-            DemoSchool("MTs Darul Hikmah Putra", 34, "Arif Fajar Farhan Ilham Naufal Rafi Rizki"),
+            DemoSchool("MTs Darul Hikmah Putri", 38, names.INDONESIAN_FEMALE_NAMES),
+            DemoSchool("MTs Darul Hikmah Putra", 34, names.INDONESIAN_MALE_NAMES),
         ),
-        last_names="Hakim Harahap Hidayat Kurnia Lubis Maulana Nasution Permana Siregar Wijaya",
+        last_names=names.INDONESIAN_LAST_NAMES,
     ),
     DemoInstitution(
         name="Madrasah Al-Falah",

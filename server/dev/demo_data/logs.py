@@ -43,11 +43,16 @@ def seed_logs(
     assert isinstance(student, StudentCaller)
     local_now = now.astimezone(ZoneInfo(student.time_zone))
     last_date = local_now.date() - timedelta(days=inactive_day_count)
-    for activity_date in list_dates(student.season):
+    # Rates follow arrival times, and would spike if all students uploaded at the same hour.
+    upload_delay = timedelta(hours=random.uniform(0, 23))
+    for day_index, activity_date in enumerate(list_dates(student.season)):
         if activity_date > last_date:
             break
-        if uploads := build_uploads(activity_date, effort, random, local_now):
-            sync_logs(student, uploads, now=uploads[-1].client_time)
+        # Each club's effort varies by day. As an exponent, the drift keeps an effort of 1 at 1.
+        club_drift = Random(student.club_id * 100 + day_index).uniform(0.4, 1.8)
+        uploads = build_uploads(activity_date, effort**club_drift, random, local_now)
+        day_end = datetime.combine(activity_date, time.max, local_now.tzinfo)
+        sync_logs(student, uploads, now=min(day_end + upload_delay, now))
 
 
 def build_uploads(
@@ -55,14 +60,14 @@ def build_uploads(
 ) -> list[LogUpload]:
     is_today = activity_date == local_now.date()
     cutoff = max(local_now.time(), MIN_TODAY_CUTOFF) if is_today else time.max
-    delay = timedelta(minutes=random.randrange(45))
     return [
         LogUpload(
             id=uuid4(),
             type_code=activity.type_code,
             activity_date=activity_date,
             client_time=min(
-                datetime.combine(activity_date, activity.local_time, local_now.tzinfo) + delay,
+                datetime.combine(activity_date, activity.local_time, local_now.tzinfo)
+                + timedelta(minutes=random.randrange(75)),
                 local_now,
             ),
             quantity=random.randint(2, round(6 + 22 * effort))

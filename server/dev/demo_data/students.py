@@ -2,7 +2,6 @@
 
 from datetime import datetime
 from functools import partial
-from itertools import product
 from random import Random
 
 from dev.demo_data.institutions import DemoSchool
@@ -20,16 +19,17 @@ CLUB_WEIGHTS = (15, 13, 9, 11, 14, 8, 7, 13, 10)
 def seed_generated_students(
     school: School, demo_school: DemoSchool, last_names: str, now: datetime
 ) -> None:
-    names = list(product(demo_school.first_names.split(), last_names.split()))
-    for first_name, last_name in Random(school.name).sample(names, demo_school.student_count):
-        random = Random(f"{school.name} {first_name} {last_name}")
+    first_names = demo_school.first_names.split()
+    for first_name in Random(school.name).sample(first_names, demo_school.student_count):
+        random = Random(f"{school.name} {first_name}")
+        last_name = random.choice(last_names.split())
         student = create_student(
             institution_id=school.institution_id,
             school_id=school.id,
             club_id=random.choices(range(1, CLUB_COUNT + 1), CLUB_WEIGHTS)[0],
             class_name=random.choice(CLASS_NAMES),
             display_name=f"{first_name} {last_name}",
-            email=f"{first_name}.{last_name}{random.randrange(10, 100)}@example.org".lower(),
+            email=f"{first_name}.{last_name}@example.org".lower(),
             now=now,
         )
         effort = random.triangular(0.15, 1.0, 0.85)
