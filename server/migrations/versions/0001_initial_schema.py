@@ -209,9 +209,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_profiles_email"), "profiles", ["email"], unique=False)
     op.create_index(
-        op.f("ix_profiles_institution_id_class_name"),
+        "ix_profiles_classes",
         "profiles",
-        ["institution_id", "class_name"],
+        ["institution_id", "class_name", "role", "school_id", "club_id"],
         unique=False,
     )
     op.create_index(

@@ -1,6 +1,5 @@
 """Password storage and verification."""
 
-from gevent import get_hub
 from sqlalchemy import select
 from werkzeug.security import check_password_hash, generate_password_hash
 
@@ -8,13 +7,13 @@ from qandil.database import db
 from qandil.errors import ConflictError
 from qandil.models import Profile
 from qandil.profiles.service import lock_email
+from qandil.threads import run_in_thread
 
 
 def is_password_correct(profile: Profile, password: str) -> bool:
     if profile.password_hash is None:
         return False
-    # scrypt takes about 100 ms. A native thread keeps the worker's event loop running.
-    return bool(get_hub().threadpool.apply(check_password_hash, (profile.password_hash, password)))
+    return run_in_thread(check_password_hash, profile.password_hash, password)
 
 
 def set_password(profile: Profile, password: str) -> None:
@@ -29,6 +28,6 @@ def set_password(profile: Profile, password: str) -> None:
     )
     if any(is_password_correct(sibling, password) for sibling in siblings):
         raise ConflictError("password_in_use", "The password is unavailable for this address.")
-    profile.password_hash = get_hub().threadpool.apply(generate_password_hash, (password,))
+    profile.password_hash = run_in_thread(generate_password_hash, password)
     profile.token_version = Profile.token_version + 1
     db.session.flush()

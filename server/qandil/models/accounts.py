@@ -25,7 +25,10 @@ class Profile(Base):
             name="student_has_school_and_club",
         ),
         Index(None, "institution_id", "display_name", "id"),
-        Index(None, "institution_id", "class_name"),
+        # Covers the list of class names with each of its filters.
+        Index(
+            "ix_profiles_classes", "institution_id", "class_name", "role", "school_id", "club_id"
+        ),
         Index(None, "school_id", "active"),
         Index(
             "uq_profiles_admin_email", "email", unique=True, postgresql_where=text("role = 'admin'")
