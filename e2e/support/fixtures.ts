@@ -1,3 +1,4 @@
+import os from 'node:os';
 import {test as baseTest, expect, type Page} from '@playwright/test';
 import {Client} from 'pg';
 import {
@@ -67,6 +68,8 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   database: async ({}, provide) => {
+    // libpq defaults to the operating system's user, but pg only to $USER, which can be unset.
+    process.env.PGUSER ??= os.userInfo().username;
     const client = new Client(stack.databaseUrl);
     await client.connect();
     await provide(client);
