@@ -59,5 +59,9 @@ export function useDeleteAssessment() {
         assessments?.filter(({id}) => id !== assessmentId),
       );
     },
+    // Another admin, or a request whose response was lost, may have deleted it.
+    onError: () => {
+      queryClient.invalidateQueries({queryKey: assessmentKeys.all});
+    },
   });
 }

@@ -41,6 +41,10 @@ export function useInactiveStudents(
   const {data: progress, dataUpdatedAt} = useProgress(filters);
   const firstPage =
     progress?.inactive?.[period === 1 ? 'oneDay' : 'threeDays'].firstPage;
+  const initialData = firstPage && {
+    pages: [firstPage],
+    pageParams: [undefined],
+  };
   return useInfiniteQuery({
     queryKey: progressKeys.inactive(filters, period),
     queryFn: ({pageParam}) => fetchInactiveStudents(filters, period, pageParam),
@@ -48,7 +52,9 @@ export function useInactiveStudents(
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
     enabled: firstPage !== undefined,
-    initialData: firstPage && {pages: [firstPage], pageParams: [undefined]},
+    // A query that exists before the overview arrives takes `initialData` one render later.
+    placeholderData: initialData,
+    initialData,
     initialDataUpdatedAt: dataUpdatedAt,
     staleTime: STALE_TIME_MS,
     gcTime: 0,

@@ -6,7 +6,7 @@ import {
   type ReviewedLog,
 } from '../services/review';
 
-/** A month of one student's logs is about 150 kB, so only recently viewed ones stay cached. */
+/** A month of one student's logs is about 100 kB, so only recently viewed ones stay cached. */
 const LOGS_GC_TIME_MS = 10 * 60 * 1000;
 
 const reviewKeys = {

@@ -2,11 +2,13 @@ import {
   notifyManager,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import type {ResponseBody} from '../services/apiTypes';
+import {useEffect} from 'react';
+import type {ResponseBody, Schemas} from '../services/apiTypes';
 import {
   fetchScoreRows,
   fetchScoreSummaries,
@@ -29,6 +31,17 @@ export function useScoreSummaries() {
 }
 
 export function useScoreRows(assessmentId: string, filters: ScoreFilters) {
+  const queryClient = useQueryClient();
+  // Scored rows leave the cached "Not scored" lists only when the filters change or the grid closes.
+  useEffect(
+    () => () =>
+      updateCachedRows(
+        queryClient,
+        [...scoreKeys.rows(assessmentId), {unscoredOnly: true}],
+        rows => rows.filter(row => row.score === null),
+      ),
+    [assessmentId, filters, queryClient],
+  );
   return useInfiniteQuery({
     queryKey: [...scoreKeys.rows(assessmentId), filters],
     queryFn: ({pageParam}) => fetchScoreRows(assessmentId, filters, pageParam),
@@ -49,18 +62,8 @@ export async function cacheSavedScore(
 ): Promise<void> {
   // A fetch that started before the save would restore the previous score when it completes.
   await waitUntilFetched(queryClient, scoreKeys.all);
-  queryClient.setQueriesData<InfiniteData<ResponseBody<'GET /scores'>>>(
-    {queryKey: scoreKeys.rows(assessmentId)},
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map(page => ({
-          ...page,
-          items: page.items.map(row =>
-            row.id === studentId ? {...row, score} : row,
-          ),
-        })),
-      },
+  updateCachedRows(queryClient, scoreKeys.rows(assessmentId), rows =>
+    rows.map(row => (row.id === studentId ? {...row, score} : row)),
   );
   queryClient.setQueryData<ScoreSummary[]>(
     scoreKeys.summaries,
@@ -71,6 +74,28 @@ export async function cacheSavedScore(
   );
   // Observers render in a later task. Until then a row without its draft shows the previous score.
   await new Promise<void>(resolve => notifyManager.schedule(resolve));
+}
+
+function updateCachedRows(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateRows: (rows: Schemas['ScoreRow'][]) => Schemas['ScoreRow'][],
+): void {
+  for (const query of queryClient.getQueryCache().findAll({queryKey})) {
+    queryClient.setQueryData<InfiniteData<ResponseBody<'GET /scores'>>>(
+      query.queryKey,
+      data =>
+        data && {
+          ...data,
+          pages: data.pages.map(page => ({
+            ...page,
+            items: updateRows(page.items),
+          })),
+        },
+      // Keeps the age that the offline banner shows.
+      {updatedAt: query.state.dataUpdatedAt},
+    );
+  }
 }
 
 function waitUntilFetched(

@@ -1,8 +1,15 @@
 import {sendRequest} from './apiClient';
 import type {Schemas} from './apiTypes';
 
+/** One request loads a whole sitting, so that a lost connection does not interrupt it. */
+const PAGE_SIZE = 300;
+
 export type ScoreSummary = Schemas['ScoreSummary'];
-export type ScoreFilters = {className?: string; unscoredOnly?: boolean};
+export type ScoreFilters = {
+  schoolId?: string;
+  className?: string;
+  unscoredOnly?: boolean;
+};
 
 /** A null `score` deletes the stored one. */
 export type ScoreChange = {
@@ -17,7 +24,7 @@ export function fetchScoreRows(
   cursor: string | undefined,
 ) {
   return sendRequest('GET /scores', {
-    query: {assessmentId, ...filters, cursor},
+    query: {assessmentId, ...filters, cursor, limit: PAGE_SIZE},
   });
 }
 

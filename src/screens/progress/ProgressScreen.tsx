@@ -3,6 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CachedDataBanner} from '../../components/CachedDataBanner';
 import {CardList} from '../../components/CardList';
+import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
 import {ExportResultsButton} from '../../components/ExportResultsButton';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
@@ -20,8 +22,8 @@ import {useSession} from '../../hooks/useSession';
 import {formatDate} from '../../i18n/dates';
 import type {InactivePeriod, ProgressFilters} from '../../services/progress';
 import {ProgressEmptyState} from './components/ProgressEmptyState';
-import {ProgressFilterChips} from './components/ProgressFilterChips';
 import {ProgressOverview} from './components/ProgressOverview';
+import {SchoolClassChips} from './components/SchoolClassChips';
 
 export function ProgressScreen() {
   const {t} = useTranslation();
@@ -83,7 +85,14 @@ export function ProgressScreen() {
           <>
             <CachedDataBanner query={progressQuery} />
             {(isFiltered || progress?.activeStudentCount !== 0) && (
-              <ProgressFilterChips filters={filters} onChange={setFilters} />
+              <ChipRow>
+                <Chip
+                  label={t('common.all')}
+                  isSelected={!isFiltered}
+                  onPress={() => setFilters({})}
+                />
+                <SchoolClassChips filters={filters} onChange={setFilters} />
+              </ChipRow>
             )}
             {progress && progress.activeStudentCount > 0 && (
               <ProgressOverview

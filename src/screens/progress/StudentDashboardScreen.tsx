@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../components/Avatar';
 import {Banner} from '../../components/Banner';
 import {CachedDataBanner} from '../../components/CachedDataBanner';
 import {ListRow} from '../../components/ListRow';
@@ -12,15 +13,8 @@ import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {StudentDashboard} from '../../components/StudentDashboard';
 import {TaskSquare, UserRemove} from '../../constants/icons';
 import {useStudentDashboard} from '../../hooks/useReview';
-import {getClubName} from '../../i18n/clubs';
-import type {Schemas} from '../../services/apiTypes';
 import type {ScreenProps} from '../../types/navigation';
-
-function describeStudent({schoolName, className, clubId}: Schemas['Profile']) {
-  return [schoolName, className, clubId && getClubName(clubId)]
-    .filter(Boolean)
-    .join(' · ');
-}
+import {StudentDetails} from './components/StudentDetails';
 
 export function StudentDashboardScreen({
   route,
@@ -35,7 +29,20 @@ export function StudentDashboardScreen({
       <ScreenHeader
         hasBackButton
         title={profile?.displayName ?? t('progress.student.title')}
-        subtitle={profile && describeStudent(profile)}
+        subtitle={
+          profile?.className
+            ? t('assessments.grid.className', {className: profile.className})
+            : undefined
+        }
+        actions={
+          profile && (
+            <Avatar
+              name={profile.displayName}
+              clubId={profile.clubId}
+              size={44}
+            />
+          )
+        }
       />
       <ScreenScrollView onRefresh={dashboardQuery.refetch}>
         <CachedDataBanner query={dashboardQuery} />
@@ -44,7 +51,7 @@ export function StudentDashboardScreen({
           skeleton={
             <>
               <SkeletonBlock className="h-52 rounded-3xl" />
-              <SkeletonRows rowCount={2} />
+              <SkeletonRows rowCount={4} />
             </>
           }>
           {({
@@ -82,6 +89,7 @@ export function StudentDashboardScreen({
                   }
                 />
               </RowGroup>
+              <StudentDetails student={student} />
             </>
           )}
         </QueryContent>

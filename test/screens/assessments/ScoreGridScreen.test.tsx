@@ -200,15 +200,25 @@ it('keeps a row in the "Not scored" list after it is scored', async () => {
   expect(screen.getByLabelText(/^Score for/)).toHaveDisplayValue('12');
 });
 
+it('leaves out a scored row when "Not scored" is opened again offline', async () => {
+  const {api} = await openScoreGrid();
+  await pressButton('Not scored');
+  await submitScore(AMINA, '17');
+  await pressButton('All');
+  await setOnline(api, false);
+
+  await pressButton('Not scored');
+
+  expect(screen.getByLabelText(/^Score for/)).toHaveAccessibleName(BILAL);
+});
+
 it('lists only the chosen class', async () => {
   await openScoreGrid();
 
   await pressButton(/^Class/);
   await pressControl('radio', '10A');
 
-  expect(screen.getAllByLabelText(/^Score for/)).toEqual([
-    screen.getByLabelText(BILAL),
-  ]);
+  expect(screen.getByLabelText(/^Score for/)).toHaveAccessibleName(BILAL);
 });
 
 it('says that the assessment was deleted by another admin', async () => {

@@ -36,7 +36,7 @@ it('marks a late entry on its day and on its row', async () => {
 
   await pressButton(/1 late/);
 
-  expect(screen.getByText('Arrived 7 days late')).toBeOnTheScreen();
+  expect(screen.getByText('7 days late')).toBeOnTheScreen();
 });
 
 it('shows who voided an entry and why', async () => {

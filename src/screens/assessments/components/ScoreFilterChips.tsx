@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
-import {ClassFilterChip} from '../../../components/StudentFilterChips';
-import {useClassNames} from '../../../hooks/useStudents';
 import type {ScoreFilters} from '../../../services/scores';
+import {SchoolClassChips} from '../../progress/components/SchoolClassChips';
 
 type ScoreFilterChipsProps = {
   clubId: number | null;
@@ -17,30 +16,25 @@ export function ScoreFilterChips({
   onChange,
 }: ScoreFilterChipsProps) {
   const {t} = useTranslation();
-  const {data: classNames} = useClassNames({clubId});
+  const {unscoredOnly} = filters;
   return (
     <ChipRow>
       <Chip
         label={t('common.all')}
-        isSelected={!filters.unscoredOnly && !filters.className}
+        isSelected={!Object.values(filters).some(Boolean)}
         onPress={() => onChange({})}
       />
       <Chip
         label={t('assessments.grid.notScored')}
-        isSelected={filters.unscoredOnly}
+        isSelected={unscoredOnly}
         onPress={() =>
-          onChange({
-            ...filters,
-            unscoredOnly: filters.unscoredOnly ? undefined : true,
-          })
+          onChange({...filters, unscoredOnly: unscoredOnly ? undefined : true})
         }
       />
-      <ClassFilterChip
-        classNames={classNames}
-        value={filters.className ?? null}
-        onChange={className =>
-          onChange({...filters, className: className ?? undefined})
-        }
+      <SchoolClassChips
+        clubId={clubId}
+        filters={filters}
+        onChange={selection => onChange({...selection, unscoredOnly})}
       />
     </ChipRow>
   );

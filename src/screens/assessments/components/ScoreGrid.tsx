@@ -70,8 +70,8 @@ export function ScoreGrid({assessment}: {assessment: Assessment}) {
               <EmptyState
                 title={t('assessments.grid.noStudentsTitle')}
                 message={t(
-                  filters.className
-                    ? 'assessments.grid.noClassStudentsMessage'
+                  (filters.schoolId ?? filters.className)
+                    ? 'progress.empty.noMatchMessage'
                     : 'assessments.grid.noStudentsMessage',
                 )}
               />

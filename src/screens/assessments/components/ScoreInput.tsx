@@ -1,6 +1,11 @@
 import {useEffect, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, type TextInput} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type TextInput,
+} from 'react-native';
 import {AppTextInput} from '../../../components/AppTextInput';
 import {useTheme} from '../../../hooks/useTheme';
 
@@ -59,6 +64,9 @@ export function ScoreInput({
       placeholder={isFocused ? undefined : '–'}
       inputMode="decimal"
       maxLength={8}
+      // On Android, a centred single-line input keeps drags from scrolling the list.
+      multiline={Platform.OS === 'android'}
+      numberOfLines={1}
       selectTextOnFocus
       returnKeyType="next"
       // The iOS decimal pad has no return key, so React Native adds a toolbar with this button.
@@ -91,5 +99,11 @@ export function ScoreInput({
 }
 
 const styles = StyleSheet.create({
-  input: {minHeight: 46, borderWidth: 1, borderRadius: 16, textAlign: 'center'},
+  input: {
+    minHeight: 46,
+    borderWidth: 1,
+    borderRadius: 16,
+    textAlign: 'center',
+    textAlignVertical: 'center',
+  },
 });

@@ -21,7 +21,7 @@ export function ParticipationCard({progress}: {progress: Progress}) {
     institutionRank,
   } = progress;
   return (
-    <HeroCard className="flex-row flex-wrap items-center gap-4 px-[18px] py-4">
+    <HeroCard className="flex-row flex-wrap items-center gap-3.5 p-4">
       <PercentageRing
         percentage={participation?.percentage ?? averagePercentage}
       />

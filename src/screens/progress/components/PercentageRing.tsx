@@ -2,8 +2,10 @@ import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
 import {fixedColors} from '../../../constants/theme';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
 const SIZE = 96;
+const NARROW_SIZE = 72;
 const STROKE_WIDTH = 10;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -17,12 +19,14 @@ const circleProps = {
 };
 
 export function PercentageRing({percentage}: {percentage: number}) {
+  const isNarrow = useIsNarrowLayout();
+  const size = isNarrow ? NARROW_SIZE : SIZE;
   return (
     <View
       className="items-center justify-center"
-      style={{width: SIZE, height: SIZE}}>
+      style={{width: size, height: size}}>
       <View aria-hidden className="absolute inset-0">
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle
             {...circleProps}
             stroke={fixedColors.white}
@@ -43,7 +47,7 @@ export function PercentageRing({percentage}: {percentage: number}) {
         </Svg>
       </View>
       <AppText
-        variant="title"
+        variant={isNarrow ? 'heading' : 'title'}
         color="white"
         maxFontSizeMultiplier={1.25}>{`${percentage}%`}</AppText>
     </View>
