@@ -46,15 +46,15 @@ test('two tied students swap rows when the lower one exchanges', async ({
   const amina = await createStudentWith100Coins(institution, 'Amina', clubId);
   const bilal = await createStudentWith100Coins(institution, 'Bilal', clubId);
   await watchLeaderboard(phone, amina.email);
-  await expectRow(page, 0, 'Rank 1, Amina, 12.0000');
+  await expectRow(page, 0, 'Rank 1, Amina, 12.00');
   const otherPhone = await openPhone();
   await otherPhone.signIn(bilal.email);
   await requestQuote(otherPhone, 100);
 
   await otherPhone.pressButton('Confirm exchange');
 
-  await expectRow(page, 0, 'Rank 1, Bilal, 12.0000');
-  await expectRow(page, 1, 'Rank 1, Amina, 12.0000');
+  await expectRow(page, 0, 'Rank 1, Bilal, 12.00');
+  await expectRow(page, 1, 'Rank 1, Amina, 12.00');
 });
 
 test('a student who confirms a quote after the rate fell overtakes a rival', async ({
@@ -74,13 +74,13 @@ test('a student who confirms a quote after the rate fell overtakes a rival', asy
   await otherPhone.signIn(bilal.email);
   await requestQuote(otherPhone, 100);
   await setRate(database, clubId, '0.10');
-  await expectRow(page, 0, 'Rank 1, Amina, 11.0000');
+  await expectRow(page, 0, 'Rank 1, Amina, 11.00');
 
   await otherPhone.pressButton('Confirm exchange');
 
-  await expectRow(page, 0, 'Rank 1, Bilal, 12.0000');
+  await expectRow(page, 0, 'Rank 1, Bilal, 12.00');
   await expect(page.getByTestId('own-row')).toContainText(
-    '1.0000 behind rank 1',
+    '1.00 behind rank 1',
   );
 });
 
@@ -100,5 +100,5 @@ test('a board shows its age offline and catches up on reconnect', async ({
 
   await phone.setOffline(false);
 
-  await expectRow(page, 0, 'Rank 1, Amina, 11.0000');
+  await expectRow(page, 0, 'Rank 1, Amina, 11.00');
 });

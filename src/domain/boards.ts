@@ -35,10 +35,8 @@ export function countPodiumRows(rows: readonly {score: string}[]): number {
   return rows.slice(0, PODIUM_SIZE).filter(row => Number(row.score) > 0).length;
 }
 
-/** Skill Coins keep their four decimals. An average has two, unless they would both be zero. */
-export function formatScore(score: string, segment: Segment): string {
+/** Two decimals, except for a value so small that they would both be zero. */
+export function formatScore(score: string): string {
   const value = Number(score);
-  const needsAllDecimals =
-    segment === 'students' || (value > 0 && value < 0.01);
-  return needsAllDecimals ? score : value.toFixed(2);
+  return value > 0 && value < 0.01 ? score : value.toFixed(2);
 }

@@ -28,13 +28,10 @@ describe('countPodiumRows', () => {
 
 describe('formatScore', () => {
   it.each([
-    ['148.6025', 'students', '148.6025'],
-    ['3.3333', 'clubs', '3.33'],
-    ['0.0031', 'clubs', '0.0031'],
-  ] as const)(
-    'formats %s on the %s board as %s',
-    (score, segment, expected) => {
-      expect(formatScore(score, segment)).toBe(expected);
-    },
-  );
+    ['148.6025', '148.60'],
+    ['0.0000', '0.00'],
+    ['0.0031', '0.0031'],
+  ])('formats %s as %s', (score, expected) => {
+    expect(formatScore(score)).toBe(expected);
+  });
 });

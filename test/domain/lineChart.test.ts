@@ -1,11 +1,33 @@
 import {
   buildAreaPath,
   buildLinePath,
+  downsampleSeries,
   findNearestIndex,
   projectSamples,
 } from '../../src/domain/lineChart';
 
 const frame = {width: 120, height: 60, inset: 10};
+
+describe('downsampleSeries', () => {
+  it.each([
+    [
+      [9, 1, 3, 5, 7, 0],
+      [9, 2, 6, 0],
+    ],
+    [
+      [9, 0],
+      [9, 0],
+    ],
+    [[9], [9]],
+    [[], []],
+  ])('reduces %j to %j with two buckets', (values, expected) => {
+    const samples = values.map((value, time) => ({time, value}));
+
+    expect(downsampleSeries(samples, 2).map(({value}) => value)).toEqual(
+      expected,
+    );
+  });
+});
 
 describe('projectSamples', () => {
   it('spans the frame inside its inset, with the highest value at the top', () => {
@@ -36,22 +58,22 @@ describe('projectSamples', () => {
 });
 
 describe('buildLinePath', () => {
-  it('joins the points', () => {
-    expect(
-      buildLinePath(
-        [
-          {x: 10, y: 50},
-          {x: 110, y: 10},
-        ],
-        frame,
-      ),
-    ).toBe('M10.0 50.0L110.0 10.0');
+  it('levels off at a peak instead of overshooting it', () => {
+    const points = [
+      {x: 0, y: 50},
+      {x: 30, y: 10},
+      {x: 60, y: 20},
+    ];
+
+    expect(buildLinePath(points, frame)).toBe(
+      'M0.0 50.0C10.0 50.0 20.0 10.0 30.0 10.0C40.0 10.0 50.0 20.0 60.0 20.0',
+    );
   });
 
   it.each([[[]], [[{x: 110, y: 30}]]])(
     'draws a horizontal line for the points %j',
     points => {
-      expect(buildLinePath(points, frame)).toBe('M10.0 30.0L110.0 30.0');
+      expect(buildLinePath(points, frame)).toBe('M10 30H110');
     },
   );
 });

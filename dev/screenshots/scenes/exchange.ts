@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import type {Schemas} from '../../../src/services/apiTypes';
 import type {SceneContext} from '../support/createSceneContext';
 import {defineScene} from '../support/scenes';
@@ -27,6 +28,8 @@ async function openSheet({openTab, page, t}: SceneContext) {
   await page
     .getByRole('button', {name: t('market.exchange'), exact: true})
     .click();
+  // A click while the sheet slides in would scroll its container.
+  await expect(page.getByRole('dialog')).toBeInViewport({ratio: 0.9});
 }
 
 async function requestQuote(context: SceneContext) {

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from random import Random
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from dev.logins import LOGINS
 from qandil.auth.callers import load_caller
@@ -19,6 +19,8 @@ EXCHANGE_COUNTS = (0, 0, 0, 1, 1, 2)
 
 
 def seed_market(now: datetime) -> None:
+    # Logs are seeded in one batch a day, whereas a phone that is online sends each log at once.
+    db.session.execute(update(ActivityLog).values(received_at=ActivityLog.client_time))
     history_start = floor_to_tick_time(now) - timedelta(days=HISTORY_DAY_COUNT)
     record_ticks(list_tick_times(history_start, now))
 

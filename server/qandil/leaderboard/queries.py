@@ -27,9 +27,10 @@ from qandil.models import Club, Institution, Profile, School, Season, Wallet
 SCORE_DECIMALS = 4
 
 SEASON_IDS = bindparam("season_ids", type_=ARRAY(Uuid))
+IS_IN_INSTITUTION = Profile.institution_id == bindparam("institution_id")
 FILTER_BY_SCOPE: dict[Scope, ColumnElement[bool]] = {
-    Scope.SCHOOL: Profile.school_id == bindparam("school_id"),
-    Scope.INSTITUTION: Profile.institution_id == bindparam("institution_id"),
+    Scope.SCHOOL: IS_IN_INSTITUTION & (Profile.school_id == bindparam("school_id")),
+    Scope.INSTITUTION: IS_IN_INSTITUTION,
     Scope.ALL: true(),
 }
 GROUP_BY_SEGMENT: dict[

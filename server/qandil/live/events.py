@@ -8,12 +8,11 @@ from datetime import UTC, datetime
 from typing import Protocol, cast
 
 from flask import Flask, request
-from flask_jwt_extended import decode_token
 from flask_socketio import Namespace, SocketIO
 from pydantic import ValidationError
 
 from qandil.api.schemas import ErrorSchema, Schema
-from qandil.auth.tokens import authenticate_token
+from qandil.auth.tokens import authenticate_token, verify_token
 from qandil.errors import ApiError, InvalidInputError
 from qandil.leaderboard.schemas import BoardQuery
 from qandil.live.feed import PUBLISH_INTERVAL, Connection, LiveFeed
@@ -45,7 +44,7 @@ class LiveNamespace(Namespace):
             caller = authenticate_token(token)
         except (ValidationError, ApiError):
             return False
-        expires_at = datetime.fromtimestamp(decode_token(token, allow_expired=True)["exp"], UTC)
+        expires_at = datetime.fromtimestamp(verify_token(token).expiry_timestamp, UTC)
         self._feed.connections[get_socket_id()] = Connection(caller, expires_at)
         # Started here, so that the scheduler and CLI processes never run the loop.
         if not self._is_publishing:

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {CoinIcon} from '../../components/CoinIcon';
 import {HeroCard} from '../../components/HeroCard';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
@@ -13,7 +14,6 @@ import {useMarketRates} from '../../hooks/useMarketRates';
 import {getClubName} from '../../i18n/clubs';
 import type {Schemas} from '../../services/apiTypes';
 import type {ScreenProps} from '../../types/navigation';
-import {CoinIcon} from './components/CoinIcon';
 import {ExchangeBar} from './components/ExchangeBar';
 import {Figure} from './components/Figure';
 import {MarketBanner} from './components/MarketBanner';

@@ -7,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useExchanges} from '../../hooks/useExchanges';
 import {ExchangeRow} from './components/ExchangeRow';
+import {SkillCoinCard} from './components/SkillCoinCard';
 
 export function ExchangeHistoryScreen() {
   const {t} = useTranslation();
@@ -23,10 +24,13 @@ export function ExchangeHistoryScreen() {
         getKey={exchange => exchange.id}
         renderRow={exchange => <ExchangeRow exchange={exchange} />}
         header={
-          <CachedDataBanner
-            query={exchangesQuery}
-            offlineMessage={t('common.offlineTitle')}
-          />
+          <>
+            <CachedDataBanner
+              query={exchangesQuery}
+              offlineMessage={t('common.offlineTitle')}
+            />
+            {Boolean(exchangesQuery.data?.length) && <SkillCoinCard />}
+          </>
         }
         placeholder={
           <QueryContent query={exchangesQuery}>

@@ -82,14 +82,14 @@ describe('board', () => {
   it('shows the rank, name and score of a row', async () => {
     await openLeaderboard();
 
-    expect(screen.getByLabelText('Rank 4, Safiya, 87.0000')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rank 4, Safiya, 87.00')).toBeOnTheScreen();
   });
 
   it('pins the own row with the gap to the next rank', async () => {
     await openLeaderboard();
 
     expect(
-      screen.getByLabelText('Rank 8, You, 83.0000, 1.0000 behind rank 7'),
+      screen.getByLabelText('Rank 8, You, 83.00, 1.00 behind rank 7'),
     ).toBeOnTheScreen();
   });
 

@@ -29,16 +29,21 @@ export const PinnedRow = memo(function PinnedRowView({
   const title = segment === 'students' ? t('leaderboard.you') : name;
   const detail = nextRank
     ? t('leaderboard.behind', {
-        gap: formatScore(nextRank.scoreGap, segment),
+        gap: formatScore(nextRank.scoreGap),
         rank: nextRank.rank,
       })
     : t(Number(row.score) > 0 ? 'leaderboard.leading' : 'leaderboard.noScore');
   return (
     <View
       testID="own-row"
-      className="absolute inset-x-5 pb-2 pt-3"
+      className="absolute inset-x-0 px-5 pb-2 pt-3"
       style={{bottom}}
       onLayout={({nativeEvent}) => onHeightChange(nativeEvent.layout.height)}>
+      {/* Hides the rows that would show between this row and the tab bar. */}
+      <View
+        className="absolute inset-x-0 top-10 bg-page"
+        style={{bottom: -bottom}}
+      />
       <View
         className="rounded-3xl bg-accent pe-[17px] ps-[13px]"
         style={shadows.floating}>

@@ -27,7 +27,7 @@ export function Podium({rows, segment, ownId}: PodiumProps) {
     );
   }
   return (
-    <HeroCard starCount={13} className="flex-row items-end gap-2 px-3.5 pt-3">
+    <HeroCard starCount={13} className="flex-row items-end px-2.5 pt-3">
       {ROW_INDEX_BY_COLUMN.map(index => {
         const row = rows[index];
         return (

@@ -17,7 +17,7 @@ const HEIGHT_STEP = 14;
 function Pedestal({rank}: {rank: number}) {
   return (
     <View
-      className="mt-1.5 items-center justify-center self-stretch rounded-t-2xl bg-white/15"
+      className="mx-1 mt-1.5 items-center justify-center self-stretch rounded-t-2xl bg-white/15"
       style={{height: FIRST_RANK_HEIGHT - (rank - 1) * HEIGHT_STEP}}>
       <AppText
         variant="title"
@@ -66,11 +66,11 @@ export const PodiumColumn = memo(function PodiumColumnView({
         <RowAvatar row={row} segment={segment} size={isFirst ? 56 : 46} />
       </View>
       <AppText
-        variant={segment === 'students' ? 'label' : 'captionStrong'}
+        variant="captionStrong"
         color="white"
-        numberOfLines={3}
+        numberOfLines={segment === 'students' ? 2 : 3}
         maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
-        className="self-stretch text-center">
+        className="mt-0.5 self-stretch text-center">
         {name}
       </AppText>
       <AppText

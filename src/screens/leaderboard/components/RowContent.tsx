@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
 /** With less room for the name, the score wraps to its own line. */
 const MIN_NAME_WIDTH = 64;
@@ -25,6 +26,7 @@ export function RowContent({
   isOnAccent = false,
 }: RowContentProps) {
   const {fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const color = isOnAccent ? 'ink' : 'foreground';
   return (
     <View
@@ -34,7 +36,7 @@ export function RowContent({
       <AppText variant="label" color={color} className="min-w-6 text-center">
         {rank}
       </AppText>
-      {avatar}
+      {!isNarrow && avatar}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <View
           className="shrink grow"

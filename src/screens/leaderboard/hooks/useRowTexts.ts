@@ -7,7 +7,7 @@ export function useRowTexts(row: Schemas['BoardRow'], segment: Segment) {
   const {t} = useTranslation();
   const clubName = row.clubId ? getClubName(row.clubId) : '';
   const name = segment === 'clubs' ? clubName : row.name;
-  const score = formatScore(row.score, segment);
+  const score = formatScore(row.score);
   const members = row.memberCount
     ? t('leaderboard.members', {count: row.memberCount})
     : null;

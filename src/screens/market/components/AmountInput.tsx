@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AmountPanel} from '../../../components/AmountPanel';
 import {AppText} from '../../../components/AppText';
 import {AppTextInput} from '../../../components/AppTextInput';
 import {Chip} from '../../../components/Chip';
 import {listAmountPresets} from '../../../domain/exchangeAmount';
 import type {ExchangeFormState} from '../hooks/useExchangeForm';
-import {AmountPanel} from './AmountPanel';
 
 export function AmountInput({
   clubId,
@@ -51,7 +51,7 @@ export function AmountInput({
         className="min-h-5 px-4 pt-0.5">
         {errorText}
       </AppText>
-      <View className="flex-row flex-wrap gap-x-1.5">
+      <View className="flex-row flex-wrap gap-x-1">
         {listAmountPresets(limits).map(({kind, amount, isAllowed}) => (
           <Chip
             key={`${kind}-${amount}`}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AmountPanel} from '../../../components/AmountPanel';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
@@ -7,7 +8,6 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {Schemas} from '../../../services/apiTypes';
 import type {ExchangeFormState} from '../hooks/useExchangeForm';
 import {AmountInput} from './AmountInput';
-import {AmountPanel} from './AmountPanel';
 import {ExchangeNotice} from './ExchangeNotice';
 import {QuoteCountdown} from './QuoteCountdown';
 

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {CoinIcon} from '../../../components/CoinIcon';
 import {Tag} from '../../../components/Tag';
 import {getClub} from '../../../constants/clubs';
 import {formatDate} from '../../../i18n/dates';
 import type {Schemas} from '../../../services/apiTypes';
-import {CoinIcon} from './CoinIcon';
 
 const LINE_CLASSES = 'flex-row flex-wrap items-center justify-between gap-x-2';
 

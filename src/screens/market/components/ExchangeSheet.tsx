@@ -38,7 +38,7 @@ export function ExchangeSheet({coin, limits, onClose}: ExchangeSheetProps) {
 
   return (
     <Sheet
-      title={t('market.exchange')}
+      title={t(form.result ? 'market.exchangeComplete' : 'market.exchange')}
       isDismissible={!form.isConfirming}
       onClose={onClose}>
       {renderContent()}

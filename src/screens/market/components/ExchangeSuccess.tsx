@@ -4,10 +4,10 @@ import {AccessibilityInfo, View} from 'react-native';
 import Animated, {ZoomIn} from 'react-native-reanimated';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
+import {CoinIcon} from '../../../components/CoinIcon';
 import {HeroCard} from '../../../components/HeroCard';
 import {getClub} from '../../../constants/clubs';
 import type {Schemas} from '../../../services/apiTypes';
-import {CoinIcon} from './CoinIcon';
 import {Figure} from './Figure';
 
 type ExchangeSuccessProps = {
@@ -27,8 +27,10 @@ export function ExchangeSuccess({
     rate: exchange.rate,
   });
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(summary);
-  }, [summary]);
+    AccessibilityInfo.announceForAccessibility(
+      `${exchange.skillCoinsOut} ${summary}`,
+    );
+  }, [exchange, summary]);
   return (
     <>
       <HeroCard starCount={17} className="items-center gap-1 px-4 py-6">

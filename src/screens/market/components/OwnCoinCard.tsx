@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {CoinIcon} from '../../../components/CoinIcon';
 import {HeroCard} from '../../../components/HeroCard';
 import {Tag} from '../../../components/Tag';
 import {getClubName} from '../../../i18n/clubs';
 import type {Schemas} from '../../../services/apiTypes';
-import {CoinIcon} from './CoinIcon';
 import {CoinLink} from './CoinLink';
 import {ExchangeBar} from './ExchangeBar';
 import {RateChange} from './RateChange';

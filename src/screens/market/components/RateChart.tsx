@@ -12,6 +12,7 @@ import type {ColorName} from '../../../constants/theme';
 import {
   buildAreaPath,
   buildLinePath,
+  downsampleSeries,
   findNearestIndex,
   projectSamples,
 } from '../../../domain/lineChart';
@@ -19,6 +20,7 @@ import type {RateTick} from '../../../domain/rates';
 import {useTheme} from '../../../hooks/useTheme';
 
 export const CHART_INSET = 6;
+const OVERVIEW_BUCKET_COUNT = 10;
 
 type RateChartProps = {
   ticks: readonly RateTick[];
@@ -27,7 +29,7 @@ type RateChartProps = {
   /** Draws only the line, without the area and the marker. */
   isSparkline?: boolean;
   selectedIndex?: number;
-  /** Makes the chart respond to touch. */
+  /** Makes the chart respond to touch and draw every tick instead of averages. */
   onSelect?: (index: number) => void;
 };
 
@@ -42,20 +44,26 @@ export function RateChart({
   const {colors} = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
+  const isInteractive = onSelect !== undefined;
   const {points, linePath, areaPath} = useMemo(() => {
     const frame = {width, height, inset: CHART_INSET};
     const samples = ticks.map(({at, rate}) => ({
       time: Date.parse(at),
       value: Number(rate),
     }));
-    const projected = projectSamples(samples, frame);
+    const projected = projectSamples(
+      isInteractive
+        ? samples
+        : downsampleSeries(samples, OVERVIEW_BUCKET_COUNT),
+      frame,
+    );
     const line = buildLinePath(projected, frame);
     return {
       points: projected,
       linePath: line,
       areaPath: buildAreaPath(line, frame),
     };
-  }, [ticks, width, height]);
+  }, [ticks, width, height, isInteractive]);
   const marker = isSparkline ? undefined : points.at(selectedIndex ?? -1);
 
   function selectTouchedTick({nativeEvent}: GestureResponderEvent) {
@@ -66,7 +74,7 @@ export function RateChart({
     <View
       testID="rate-chart"
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => onSelect !== undefined}
+      onStartShouldSetResponder={() => isInteractive}
       onResponderGrant={selectTouchedTick}
       onResponderMove={selectTouchedTick}>
       <View aria-hidden className="pointer-events-none" style={{height}}>

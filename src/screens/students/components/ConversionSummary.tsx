@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
 import {getClub} from '../../../constants/clubs';
 import type {Schemas} from '../../../services/apiTypes';
-import {AmountPanel} from '../../market/components/AmountPanel';
+import {AmountPanel} from '../../../components/AmountPanel';
 
 type ConversionSummaryProps = {
   clubId: number;

@@ -2,8 +2,8 @@ import {clsx} from 'clsx';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {getClub} from '../../../constants/clubs';
+import {AppText} from './AppText';
+import {getClub} from '../constants/clubs';
 import {CoinIcon} from './CoinIcon';
 
 type AmountPanelProps = PropsWithChildren<{

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {IconDisc} from '../../../components/IconDisc';
-import {getClub} from '../../../constants/clubs';
-import {Moon} from '../../../constants/icons';
-import {fixedColors} from '../../../constants/theme';
+import {IconDisc} from './IconDisc';
+import {getClub} from '../constants/clubs';
+import {Moon} from '../constants/icons';
+import {fixedColors} from '../constants/theme';
 
 const skillCoin = {icon: Moon, color: fixedColors.gold};
 
