@@ -10,12 +10,14 @@ _INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]"
 )
 _EMAIL_SHAPE = re.compile(r"[^\s@,;|]+@[^\s@,;|]+")
+# openpyxl leaves this escape sequence in cell text.
+_XLSX_CARRIAGE_RETURN = "_x000D_"
 _ARABIC_TATWEEL = "\u0640"
 
 
 def clean_text(text: str) -> str:
     """Return `text` in NFC, without invisible characters and with single spaces."""
-    visible_text = _INVISIBLE_CHARACTERS.sub("", text)
+    visible_text = _INVISIBLE_CHARACTERS.sub("", text.replace(_XLSX_CARRIAGE_RETURN, " "))
     return " ".join(unicodedata.normalize("NFC", visible_text).split())
 
 

@@ -8,8 +8,8 @@ from qandil.ramadan import SeasonDates, get_last_date, is_season_final
 from qandil.seasons.schemas import NextSeasonSchema, SeasonStatus
 
 RAMADAN_MONTH = 9
-# A local moon sighting differs from the Umm al-Qura calendar by up to two days.
-SIGHTING_OFFSETS = [timedelta(days=day_count) for day_count in range(-2, 3)]
+# A local moon sighting usually differs from the Umm al-Qura calendar by at most one day.
+SIGHTING_OFFSETS = [timedelta(days=day_count) for day_count in (-1, 0, 1)]
 
 
 def get_status(season: SeasonDates, today: date) -> SeasonStatus:

@@ -113,7 +113,7 @@ def test_row_numbers_count_title_and_empty_rows():
 
 
 def test_removes_invisible_characters_and_extra_spaces():
-    line = '"\u200fAmina\u00a0\n Rahman",\u200bamina@example.org ,9B'
+    line = '"\u200fAmina\u00a0_x000D_\n Rahman",\u200bamina@example.org ,9B'
 
     assert read_students(build_csv(",".join(HEADER), line)) == [AMINA]
 

@@ -3,6 +3,7 @@ from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+from hypothesis import given, strategies
 from openpyxl import load_workbook
 
 from qandil.club_names import CLUB_NAMES
@@ -41,6 +42,13 @@ def test_refuses_a_workbook_above_the_unpacked_size_limit(admin_client):
     response = upload_file(admin_client, build_zip(sheets.MAX_UNPACKED_BYTES + 1))
 
     assert response.json["code"] == "roster_unpacked_too_large"
+
+
+@given(row=strategies.binary() | strategies.text().map(str.encode))
+def test_no_name_causes_a_server_error(admin_client, row):
+    content = b"Email,School,Club,Name\nhome@example.org,First School,ARTS," + row
+
+    assert upload_file(admin_client, content).status_code in {200, 422}
 
 
 def test_an_unclosed_quote_is_refused_with_its_line(admin_client):

@@ -5,5 +5,6 @@ export function formatSeasonDates({
   startDate,
   lastDate,
 }: Schemas['SeasonSummary']): string {
-  return `${formatDate(startDate, 'dayMonth')} – ${formatDate(lastDate, 'fullDate')}`;
+  const year = lastDate.slice(0, 4);
+  return `${formatDate(startDate, 'dayMonth')} – ${formatDate(lastDate, 'dayMonth')} ${year}`;
 }

@@ -1,24 +1,36 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {HeroCard} from '../../../components/HeroCard';
 import {HeroCount} from '../../../components/HeroCount';
+import {IconDisc} from '../../../components/IconDisc';
+import {Danger, Edit2, UserAdd, UserTick} from '../../../constants/icons';
+import {discColors} from '../../../constants/theme';
 import type {ImportReport} from '../../../services/roster';
+
+const groups = [
+  {name: 'created', icon: UserAdd, color: discColors.mint},
+  {name: 'updated', icon: Edit2, color: discColors.sky},
+  {name: 'unchanged', icon: UserTick, color: discColors.lavender},
+  {name: 'skipped', icon: Danger, color: discColors.peach},
+] as const;
 
 export function ImportCounts({report}: {report: ImportReport}) {
   const {t} = useTranslation();
-  const counts = [
-    ['created', report.createdCount],
-    ['updated', report.updatedCount],
-    ['unchanged', report.unchangedCount],
-    ['skipped', report.rowErrors.length],
-  ] as const;
+  const counts = {
+    created: report.createdCount,
+    updated: report.updatedCount,
+    unchanged: report.unchangedCount,
+    skipped: report.rowErrors.length,
+  };
   return (
-    <HeroCard className="flex-row flex-wrap justify-between gap-2 p-[18px]">
-      {counts.map(([name, count]) => (
-        <HeroCount
+    <HeroCard className="flex-row flex-wrap gap-y-2 px-3 py-4">
+      {groups.map(({name, icon, color}) => (
+        <View
           key={name}
-          label={t(`roster.groups.${name}`)}
-          count={count}
-        />
+          className="min-w-[50%] flex-row items-center gap-2.5 ps-1.5">
+          <IconDisc icon={icon} size={34} backgroundColor={color} />
+          <HeroCount label={t(`roster.groups.${name}`)} count={counts[name]} />
+        </View>
       ))}
     </HeroCard>
   );

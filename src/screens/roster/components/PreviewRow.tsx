@@ -10,10 +10,10 @@ import {Danger} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import {getClubName} from '../../../i18n/clubs';
 import type {Schemas} from '../../../services/apiTypes';
+import type {School} from '../../../services/schools';
 
 export type ReportRow = Schemas['CreatedRow' | 'UpdatedRow' | 'RowError'];
 
-type School = {id: string; name: string};
 type RowProps<Row> = {row: Row; schools: School[]};
 
 export function PreviewRow({row, schools}: RowProps<ReportRow>) {
@@ -42,12 +42,19 @@ function SkippedRow({row}: {row: Schemas['RowError']}) {
 
 function CreatedRow({row, schools}: RowProps<Schemas['CreatedRow']>) {
   const {t} = useTranslation();
-  const labels = listPlacementLabels(row.placement, schools);
+  const [className, clubName, schoolName] = listPlacementLabels(
+    row.placement,
+    schools,
+  );
   return (
     <RowLayout
       row={row}
       leading={<Avatar name={row.displayName} clubId={row.placement.clubId} />}
-      details={[row.email, labels.filter(Boolean).join(' · ')]}>
+      details={[
+        row.email,
+        [className, clubName].filter(Boolean).join(' · '),
+        schoolName,
+      ]}>
       {row.sharesEmailWith !== null && (
         <Tag
           tone="warning"
@@ -90,7 +97,7 @@ function listPlacementLabels(
   schools: School[],
 ) {
   const school = schools.find(({id}) => id === schoolId);
-  return [className ?? '', getClubName(clubId), school?.name ?? ''];
+  return [className ?? '', getClubName(clubId), school?.name ?? ''] as const;
 }
 
 type RowLayoutProps = PropsWithChildren<{

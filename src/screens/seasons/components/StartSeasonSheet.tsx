@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Chip} from '../../../components/Chip';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {IconDisc} from '../../../components/IconDisc';
+import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Archive, Coin, People} from '../../../constants/icons';
 import {useStartNextSeason} from '../../../hooks/useSeasons';
 import {formatDate} from '../../../i18n/dates';
@@ -51,20 +51,19 @@ export function StartSeasonSheet({nextSeason, onClose}: StartSeasonSheetProps) {
           <AppText className="flex-1">{t(`seasons.effects.${key}`)}</AppText>
         </View>
       ))}
-      <View className="mt-1 gap-1">
+      <View className="mt-1 gap-2">
         <AppText variant="label">
           {t('seasons.firstDay', {date: formatDate(startDate, 'fullDate')})}
         </AppText>
-        <View className="flex-row flex-wrap gap-x-2">
-          {nextSeason.startDates.map(date => (
-            <Chip
-              key={date}
-              label={formatDate(date, 'dayMonth')}
-              isSelected={date === startDate}
-              onPress={() => setStartDate(date)}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          surface="card"
+          options={nextSeason.startDates.map(date => ({
+            value: date,
+            label: formatDate(date, 'dayMonth'),
+          }))}
+          value={startDate}
+          onChange={setStartDate}
+        />
         <AppText variant="caption" color="muted">
           {t('seasons.firstDayHint')}
         </AppText>
