@@ -26,7 +26,7 @@ export function StudentRow({student, details, onPress}: StudentRowProps) {
       className="min-h-[60px] flex-row items-center gap-3 py-2 active:opacity-60">
       <Avatar name={displayName} clubId={active ? clubId : null} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="max-w-full">
+        <View className="grow basis-32">
           <AppText variant="label">{displayName}</AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>
             {details.filter(Boolean).join(' · ')}

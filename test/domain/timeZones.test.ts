@@ -1,11 +1,19 @@
 import {
   formatUtcOffset,
-  getTimeZoneCity,
+  getTimeZoneLabel,
   searchTimeZones,
 } from '../../src/domain/timeZones';
 
-const newYork = {name: 'America/New_York', utcOffsetMinutes: -300};
-const jakarta = {name: 'Asia/Jakarta', utcOffsetMinutes: 420};
+const newYork = {
+  name: 'America/New_York',
+  country: 'United States',
+  utcOffsetMinutes: -300,
+};
+const jakarta = {
+  name: 'Asia/Jakarta',
+  country: 'Indonesia',
+  utcOffsetMinutes: 420,
+};
 
 it.each([
   [0, 'UTC+0'],
@@ -18,11 +26,12 @@ it.each([
 it.each([
   ['America/Argentina/Buenos_Aires', 'Buenos Aires'],
   ['UTC', 'UTC'],
+  ['Etc/GMT-3', 'UTC+3'],
 ])('names %s as %s', (name, expected) => {
-  expect(getTimeZoneCity(name)).toBe(expected);
+  expect(getTimeZoneLabel(name)).toBe(expected);
 });
 
-it.each([' NEW york ', 'america', 'utc -5'])(
+it.each([' NEW york ', 'united states', 'utc -5'])(
   'finds a time zone by %p',
   search => {
     expect(searchTimeZones([newYork, jakarta], search, [])).toEqual([newYork]);

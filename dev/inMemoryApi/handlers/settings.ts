@@ -67,9 +67,13 @@ export const settingsHandlers: Handlers = {
   },
   'GET /time-zones': () => ({
     items: [
-      {name: 'America/New_York', utcOffsetMinutes: -300},
-      {name: 'Asia/Jakarta', utcOffsetMinutes: 420},
-      {name: 'Asia/Kolkata', utcOffsetMinutes: 330},
+      {
+        name: 'America/New_York',
+        country: 'United States',
+        utcOffsetMinutes: -300,
+      },
+      {name: 'Asia/Jakarta', country: 'Indonesia', utcOffsetMinutes: 420},
+      {name: 'Asia/Kolkata', country: 'India', utcOffsetMinutes: 330},
     ],
   }),
   'GET /schools': (_, state) => ({

@@ -29,4 +29,5 @@ class SeasonDatesSchema(Schema):
 
 class TimeZoneSchema(Schema):
     name: str
+    country: str | None
     utc_offset_minutes: int = Field(description="The offset in force now.")

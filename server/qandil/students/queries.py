@@ -3,26 +3,25 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import joinedload
 
 from qandil.database import db
 from qandil.models import ActivityLog, Profile
 from qandil.students.filters import StudentFilters, build_student_conditions
 from qandil.students.pagination import limit_to_page
-from qandil.students.rules import get_class_sort_key
+from qandil.students.rules import build_search_patterns, get_class_sort_key
 from qandil.students.schemas import StudentListQuery
 
-SEARCHED_COLUMNS = (Profile.display_name, Profile.email, Profile.class_name)
+SEARCHED_TEXT = func.lower(
+    func.concat_ws(" ", Profile.display_name, Profile.email, Profile.class_name)
+)
 
 
 def list_students(institution_id: UUID, query: StudentListQuery) -> Sequence[Profile]:
     """Return the rows for `CursorPage.from_rows`."""
     conditions = build_student_conditions(institution_id, query)
-    conditions += [
-        or_(*(column.icontains(word, autoescape=True) for column in SEARCHED_COLUMNS))
-        for word in query.search.split()
-    ]
+    conditions += map(SEARCHED_TEXT.regexp_match, build_search_patterns(query.search))
     if query.email is not None:
         conditions.append(Profile.email == query.email)
     if query.active is not None:

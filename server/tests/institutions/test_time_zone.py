@@ -32,6 +32,12 @@ def test_time_zones_have_their_current_offsets(admin_client):
     assert get_offsets_by_name(admin_client).items() >= expected.items()
 
 
+def test_time_zone_names_its_country(admin_client):
+    expected = {"name": "Asia/Riyadh", "country": "Saudi Arabia", "utcOffsetMinutes": 180}
+
+    assert expected in admin_client.get("/time-zones").json["items"]
+
+
 def test_legacy_name_is_listed_only_while_in_use(admin_client):
     assert "Etc/GMT-3" not in get_offsets_by_name(admin_client)
 

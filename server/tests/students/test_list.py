@@ -36,12 +36,21 @@ def test_search_matches_name_email_and_class(institution, admin_client, search):
     assert list_names(admin_client, search=search) == ["Amina Rahman"]
 
 
-@pytest.mark.parametrize("character", ["%", "_", "\\", "/"])
+@pytest.mark.parametrize("character", ["%", "_", "\\", ".", "[", "*"])
 def test_search_treats_pattern_characters_as_text(institution, admin_client, character):
     create_student(institution, display_name="Amina", class_name=f"9{character}B")
     create_student(institution, display_name="Bilal", class_name="9AB")
 
     assert list_names(admin_client, search=f"9{character}B") == ["Amina"]
+
+
+@pytest.mark.parametrize(
+    ("name", "search"), [("Émir", "éMIR"), ("أحمد", "احمد"), ("فاطمة", "فاطمه")]
+)
+def test_search_matches_other_forms_of_a_letter(institution, admin_client, name, search):
+    create_student(institution, display_name=name)
+
+    assert list_names(admin_client, search=search) == [name]
 
 
 @pytest.mark.parametrize(

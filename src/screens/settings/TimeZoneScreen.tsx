@@ -13,7 +13,7 @@ import {Lock, SearchNormal1} from '../../constants/icons';
 import {getSeasonPhase} from '../../domain/season';
 import {
   formatUtcOffset,
-  getTimeZoneCity,
+  getTimeZoneLabel,
   searchTimeZones,
   type TimeZone,
 } from '../../domain/timeZones';
@@ -39,15 +39,16 @@ export function TimeZoneScreen() {
     getSeasonPhase(institution.season, institution.today) === 'after';
 
   function renderTimeZone(timeZone: TimeZone) {
-    const {name, utcOffsetMinutes} = timeZone;
-    const origin =
-      name === deviceTimeZone
-        ? t('settings.timeZone.device')
-        : name.split('/')[0];
+    const {name, country, utcOffsetMinutes} = timeZone;
+    const details = [
+      name === deviceTimeZone && t('settings.timeZone.device'),
+      country,
+      formatUtcOffset(utcOffsetMinutes),
+    ];
     return (
       <OptionRow
-        label={getTimeZoneCity(name)}
-        description={`${origin} · ${formatUtcOffset(utcOffsetMinutes)}`}
+        label={getTimeZoneLabel(name)}
+        description={details.filter(Boolean).join(' · ')}
         isSelected={name === currentName}
         onPress={() => setCandidate(name === currentName ? null : timeZone)}
       />

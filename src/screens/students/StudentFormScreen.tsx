@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../components/Avatar';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useSchools} from '../../hooks/useSchools';
@@ -39,12 +40,22 @@ function AddStudentScreen() {
 function EditStudentScreen({studentId}: {studentId: string}) {
   const {t} = useTranslation();
   const studentQuery = useStudent(studentId);
+  const {displayName, clubId, active} = studentQuery.data ?? {};
   return (
     <Screen>
       <ScreenHeader
         hasBackButton
         title={t('students.form.editTitle')}
-        subtitle={studentQuery.data?.displayName}
+        subtitle={displayName}
+        actions={
+          displayName ? (
+            <Avatar
+              name={displayName}
+              clubId={active ? clubId : null}
+              size={44}
+            />
+          ) : null
+        }
       />
       <FormContent query={studentQuery}>
         {student => <EditStudentForm student={student} />}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {CachedDataBanner} from '../../components/CachedDataBanner';
 import {CardList} from '../../components/CardList';
 import {QueryContent} from '../../components/QueryContent';
@@ -54,13 +55,18 @@ export function StudentsScreen() {
         items={students.data ?? []}
         getKey={student => student.id}
         renderRow={student => (
-          <StudentRow
-            student={student}
-            details={[student.className, getClubName(student.clubId)]}
-            onPress={() =>
-              navigation.navigate('StudentForm', {studentId: student.id})
-            }
-          />
+          <View
+            className={
+              students.isPlaceholderData ? 'opacity-50' : 'opacity-100'
+            }>
+            <StudentRow
+              student={student}
+              details={[student.className, getClubName(student.clubId)]}
+              onPress={() =>
+                navigation.navigate('StudentForm', {studentId: student.id})
+              }
+            />
+          </View>
         )}
         header={
           <>

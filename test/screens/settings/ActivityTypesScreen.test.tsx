@@ -10,7 +10,7 @@ async function openActivityTypes(retiredFrom: string | null = null) {
     buildActivityType('custom_duha', 'Duha', 5, {isCustom: true, retiredFrom}),
   );
   await pressButton('Settings');
-  await pressButton('Activities and coins');
+  await pressButton(/^Activities/);
   return api;
 }
 

@@ -88,7 +88,7 @@ describe('time zone', () => {
   it('changes to the confirmed search result', async () => {
     await openSettings(/^Time zone/);
 
-    await enterText('Search city or region', 'new york');
+    await enterText('Search city or country', 'new york');
     await pressControl('radio', 'New York');
     await pressButton('Change time zone');
 

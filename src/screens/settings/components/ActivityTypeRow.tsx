@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {ActivityIcon} from '../../../components/ActivityIcon';
 import {ListRow} from '../../../components/ListRow';
 import {Tag} from '../../../components/Tag';
-import {Clock} from '../../../constants/icons';
+import {Clock, Coin} from '../../../constants/icons';
 import {getAwardRule} from '../../../domain/activityType';
 import type {LocalDate} from '../../../domain/localDate';
 import {getScheduledChange} from '../../../domain/scheduledChange';
@@ -26,17 +26,20 @@ export function ActivityTypeRow({activityType, today}: ActivityTypeRowProps) {
   const closeSheet = () => setOpenSheet(null);
   const {coins, maxPerDay, maxCoinsPerDay} = getAwardRule(activityType, today);
   const scheduledChange = getScheduledChange(activityType, today);
+  const name = getActivityName(activityType);
+  const limit = maxCoinsPerDay
+    ? t('settings.activityTypes.perPage', {cap: maxCoinsPerDay})
+    : t('settings.activityTypes.dailyLimit', {count: maxPerDay});
+  const formatCoins = (count: number) =>
+    t('settings.activityTypes.coinCount', {count});
   return (
     <View>
       <ListRow
         leading={<ActivityIcon typeCode={activityType.code} size={40} />}
-        title={getActivityName(activityType)}
-        subtitle={
-          maxCoinsPerDay
-            ? t('settings.activityTypes.perPage', {cap: maxCoinsPerDay})
-            : t('settings.activityTypes.dailyLimit', {count: maxPerDay})
-        }
-        value={t('settings.activityTypes.coinCount', {count: coins})}
+        title={name}
+        subtitle={limit}
+        trailing={<Tag tone="accent" icon={Coin} label={String(coins)} />}
+        accessibilityLabel={`${name}, ${limit}, ${formatCoins(coins)}`}
         onPress={() =>
           setOpenSheet(activityType.retiredFrom ? 'retirement' : 'edit')
         }
@@ -48,11 +51,7 @@ export function ActivityTypeRow({activityType, today}: ActivityTypeRowProps) {
             icon={Clock}
             label={t(
               `settings.activityTypes.scheduled.${scheduledChange.kind}`,
-              {
-                coins: t('settings.activityTypes.coinCount', {
-                  count: scheduledChange.coins,
-                }),
-              },
+              {coins: formatCoins(scheduledChange.coins)},
             )}
           />
         </View>

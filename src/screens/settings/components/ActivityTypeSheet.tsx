@@ -1,11 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {FormErrorBanner} from '../../../components/FormErrorBanner';
 import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
 import {Archive, Coin} from '../../../constants/icons';
 import {useUpdateActivityType} from '../../../hooks/useActivityTypes';
 import {getActivityName} from '../../../i18n/activities';
@@ -16,6 +13,7 @@ import {
   activityTypeSchema,
   MAX_ACTIVITY_LABEL_LENGTH,
 } from '../../../validation/settings';
+import {FormSheet} from './FormSheet';
 
 type ActivityTypeSheetProps = {
   activityType: Schemas['ActivityType'];
@@ -50,48 +48,44 @@ export function ActivityTypeSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={getActivityName(activityType)}
       message={t('settings.activityTypes.sheetHelp')}
-      isDismissible={!update.isPending}
-      onClose={onClose}>
-      <View>
-        {isCustom && (
-          <FormTextField
-            control={control}
-            name="label"
-            label={t('settings.activityTypes.label')}
-            maxLength={MAX_ACTIVITY_LABEL_LENGTH}
+      control={control}
+      isSaving={update.isPending}
+      footer={
+        isCustom && (
+          <Button
+            variant="destructive"
+            icon={Archive}
+            label={t('settings.activityTypes.retire')}
+            isDisabled={update.isPending}
+            onPress={onRetire}
           />
-        )}
+        )
+      }
+      onSave={submitForm}
+      onClose={onClose}>
+      {isCustom && (
         <FormTextField
           control={control}
-          name="coins"
-          label={t(
-            needsQuantity
-              ? 'settings.activityTypes.coinsPerPage'
-              : 'settings.activityTypes.coins',
-          )}
-          icon={Coin}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
-      </View>
-      <FormErrorBanner control={control} />
-      <Button
-        label={t('common.save')}
-        isLoading={update.isPending}
-        onPress={submitForm}
-      />
-      {isCustom && (
-        <Button
-          variant="destructive"
-          icon={Archive}
-          label={t('settings.activityTypes.retire')}
-          isDisabled={update.isPending}
-          onPress={onRetire}
+          name="label"
+          label={t('settings.activityTypes.label')}
+          maxLength={MAX_ACTIVITY_LABEL_LENGTH}
         />
       )}
-    </Sheet>
+      <FormTextField
+        control={control}
+        name="coins"
+        label={t(
+          needsQuantity
+            ? 'settings.activityTypes.coinsPerPage'
+            : 'settings.activityTypes.coins',
+        )}
+        icon={Coin}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Buildings, Calendar, Clock, Coin, Cup} from '../../../constants/icons';
-import {getTimeZoneCity} from '../../../domain/timeZones';
+import {getTimeZoneLabel} from '../../../domain/timeZones';
 import type {Institution} from '../../../services/institution';
 import type {School} from '../../../services/schools';
 import {MissingLocationBanner} from './MissingLocationBanner';
@@ -41,6 +41,7 @@ export function InstitutionSettings({
         <ListRow
           icon={Coin}
           title={t('settings.activityTypes.title')}
+          subtitle={t('settings.activityTypes.summary')}
           onPress={() => navigation.navigate('ActivityTypes')}
         />
         <ListRow
@@ -61,7 +62,7 @@ export function InstitutionSettings({
         <ListRow
           icon={Clock}
           title={t('settings.timeZone.title')}
-          value={getTimeZoneCity(timeZone)}
+          value={getTimeZoneLabel(timeZone)}
           onPress={() => navigation.navigate('TimeZone')}
         />
       </RowGroup>

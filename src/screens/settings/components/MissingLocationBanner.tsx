@@ -25,8 +25,9 @@ export function MissingLocationBanner({
       message={t('settings.schools.missingLocation', {
         count: schoolsWithoutLocation.length,
       })}
+      detail={t('settings.schools.missingLocationEffect')}
       action={{
-        label: t('settings.schools.addLocation'),
+        label: t('settings.schools.addLocationShort'),
         onPress: () =>
           navigation.navigate('SchoolPrayerTimes', {schoolId: firstSchool.id}),
       }}

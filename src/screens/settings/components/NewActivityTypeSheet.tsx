@@ -2,10 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FormErrorBanner} from '../../../components/FormErrorBanner';
 import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
 import {Coin, Refresh} from '../../../constants/icons';
 import {useCreateActivityType} from '../../../hooks/useActivityTypes';
 import {notifySuccess} from '../../../services/toast';
@@ -14,6 +11,7 @@ import {
   MAX_ACTIVITY_LABEL_LENGTH,
   newActivityTypeSchema,
 } from '../../../validation/settings';
+import {FormSheet} from './FormSheet';
 
 export function NewActivityTypeSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
@@ -34,48 +32,42 @@ export function NewActivityTypeSheet({onClose}: {onClose: () => void}) {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('settings.activityTypes.add')}
       message={t('settings.activityTypes.addHelp')}
-      isDismissible={!creation.isPending}
+      control={control}
+      isSaving={creation.isPending}
+      onSave={submitForm}
       onClose={onClose}>
-      <View>
-        <FormTextField
-          control={control}
-          name="label"
-          label={t('settings.activityTypes.label')}
-          placeholder={t('settings.activityTypes.labelPlaceholder')}
-          maxLength={MAX_ACTIVITY_LABEL_LENGTH}
-        />
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <FormTextField
-              control={control}
-              name="coins"
-              label={t('settings.activityTypes.coins')}
-              icon={Coin}
-              inputMode="numeric"
-              selectTextOnFocus
-            />
-          </View>
-          <View className="flex-1">
-            <FormTextField
-              control={control}
-              name="maxPerDay"
-              label={t('settings.activityTypes.maxPerDay')}
-              icon={Refresh}
-              inputMode="numeric"
-              selectTextOnFocus
-            />
-          </View>
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('settings.activityTypes.label')}
+        placeholder={t('settings.activityTypes.labelPlaceholder')}
+        maxLength={MAX_ACTIVITY_LABEL_LENGTH}
+      />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <FormTextField
+            control={control}
+            name="coins"
+            label={t('settings.activityTypes.coins')}
+            icon={Coin}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        </View>
+        <View className="flex-1">
+          <FormTextField
+            control={control}
+            name="maxPerDay"
+            label={t('settings.activityTypes.maxPerDay')}
+            icon={Refresh}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
         </View>
       </View>
-      <FormErrorBanner control={control} />
-      <Button
-        label={t('common.save')}
-        isLoading={creation.isPending}
-        onPress={submitForm}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,7 +9,6 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {Buildings, Edit2, SunFog, Trash} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
-import {formatCoordinates} from '../../../domain/coordinates';
 import type {School} from '../../../services/schools';
 import {DeleteSchoolSheet} from './DeleteSchoolSheet';
 import {SchoolSheet} from './SchoolSheet';
@@ -46,11 +45,11 @@ export function SchoolCard({school, isOnlySchool}: SchoolCardProps) {
         <ListRow
           icon={SunFog}
           title={t('settings.schools.prayerTimes')}
-          value={
+          value={t(
             prayerSettings
-              ? formatCoordinates(prayerSettings)
-              : t('settings.schools.addLocation')
-          }
+              ? 'settings.schools.prayerTimesOn'
+              : 'settings.schools.addLocation',
+          )}
           onPress={() => navigation.navigate('SchoolPrayerTimes', {schoolId})}
         />
       </RowGroup>

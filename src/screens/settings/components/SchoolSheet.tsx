@@ -2,10 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {PropsWithChildren} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {FormErrorBanner} from '../../../components/FormErrorBanner';
 import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
 import {Buildings} from '../../../constants/icons';
 import {useSaveSchool} from '../../../hooks/useSchools';
 import type {School} from '../../../services/schools';
@@ -15,6 +12,7 @@ import {
   MAX_SCHOOL_NAME_LENGTH,
   schoolSchema,
 } from '../../../validation/settings';
+import {FormSheet} from './FormSheet';
 
 type SchoolSheetProps = PropsWithChildren<{
   school?: School;
@@ -41,9 +39,12 @@ export function SchoolSheet({school, onClose, children}: SchoolSheetProps) {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(school ? 'settings.schools.edit' : 'settings.schools.add')}
-      isDismissible={!save.isPending}
+      control={control}
+      isSaving={save.isPending}
+      footer={children}
+      onSave={submitForm}
       onClose={onClose}>
       <FormTextField
         control={control}
@@ -53,13 +54,6 @@ export function SchoolSheet({school, onClose, children}: SchoolSheetProps) {
         maxLength={MAX_SCHOOL_NAME_LENGTH}
         autoCapitalize="words"
       />
-      <FormErrorBanner control={control} />
-      <Button
-        label={t('common.save')}
-        isLoading={save.isPending}
-        onPress={submitForm}
-      />
-      {children}
-    </Sheet>
+    </FormSheet>
   );
 }

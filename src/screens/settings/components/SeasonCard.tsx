@@ -34,7 +34,7 @@ export function SeasonCard({season, today, tag}: SeasonCardProps) {
             subtitle={
               <AppText color="white">
                 {t('settings.season.today', {
-                  date: formatDate(today, 'weekdayDayMonth'),
+                  date: formatDate(today, 'dayMonth'),
                 })}
               </AppText>
             }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {
   formatUtcOffset,
-  getTimeZoneCity,
+  getTimeZoneLabel,
   type TimeZone,
 } from '../../../domain/timeZones';
 import {useChangeTimeZone} from '../../../hooks/useInstitution';
@@ -28,7 +28,7 @@ export function TimeZoneSheet({timeZone, onClose}: TimeZoneSheetProps) {
   return (
     <ConfirmSheet
       title={t('settings.timeZone.confirmTitle', {
-        city: getTimeZoneCity(timeZone.name),
+        city: getTimeZoneLabel(timeZone.name),
       })}
       message={t('settings.timeZone.confirmMessage', {
         offset: formatUtcOffset(timeZone.utcOffsetMinutes),

@@ -31,7 +31,7 @@ export function StudentFormFields({
   const club = useController({control, name: 'clubId'});
   const active = useController({control, name: 'active'});
   return (
-    <View className="gap-0.5">
+    <View className="gap-1.5 pt-1">
       <FormTextField
         control={control}
         name="displayName"

@@ -1,0 +1,38 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import type {Control, FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {FormErrorBanner} from '../../../components/FormErrorBanner';
+import {Sheet} from '../../../components/Sheet';
+
+type FormSheetProps<Values extends FieldValues, Output> = PropsWithChildren<{
+  title: string;
+  message?: string;
+  control: Control<Values, unknown, Output>;
+  isSaving: boolean;
+  /** Shown under the Save button. */
+  footer?: ReactNode;
+  onSave: () => void;
+  onClose: () => void;
+}>;
+
+/** A short form in a sheet. `children` are its fields. */
+export function FormSheet<Values extends FieldValues, Output>({
+  control,
+  isSaving,
+  footer,
+  onSave,
+  children,
+  ...sheetProps
+}: FormSheetProps<Values, Output>) {
+  const {t} = useTranslation();
+  return (
+    <Sheet isDismissible={!isSaving} {...sheetProps}>
+      <View className="gap-1.5">{children}</View>
+      <FormErrorBanner control={control} />
+      <Button label={t('common.save')} isLoading={isSaving} onPress={onSave} />
+      {footer}
+    </Sheet>
+  );
+}
