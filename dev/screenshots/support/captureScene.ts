@@ -1,9 +1,10 @@
 import path from 'node:path';
-import {type Browser, expect} from '@playwright/test';
+import {type Browser, expect, type Page} from '@playwright/test';
 import type {Language} from '../../../src/i18n/languages';
 import {auditPage} from './auditPage';
 import {createSceneContext, type SceneContext} from './createSceneContext';
 import {createDemoPage, type Login} from './createDemoPage';
+import {createDeviceEmulator, DEVICES} from './devices';
 import {fontScale, outputDirectory} from './settings';
 import {type Capture, writeContactSheet} from './writeContactSheet';
 
@@ -20,12 +21,23 @@ export interface Scene {
   isLoading?: boolean;
 }
 
-const VIEWPORTS = [
-  {width: 390, height: 844},
-  {width: 320, height: 640},
-];
 const COLOR_SCHEMES = {en: ['light', 'dark'], ar: ['light']} as const;
-const RENDER_DELAY_MS = 400;
+const CAPTURE_INTERVAL_MS = 150;
+const MAX_CAPTURE_COUNT = 4;
+
+/** Captures until two consecutive images are equal. A spinner never settles, hence the limit. */
+async function captureStableImage(page: Page): Promise<Buffer> {
+  let image: Buffer = Buffer.alloc(0);
+  for (let count = 0; count < MAX_CAPTURE_COUNT; count++) {
+    const previousImage = image;
+    await page.waitForTimeout(CAPTURE_INTERVAL_MS);
+    image = await page.screenshot();
+    if (image.equals(previousImage)) {
+      break;
+    }
+  }
+  return image;
+}
 
 /** Loads the app once, and captures each window size and colour scheme. */
 async function captureVariants(
@@ -39,6 +51,8 @@ async function captureVariants(
   page.on('pageerror', error => expect.soft(error).toBeUndefined());
 
   const captures: Capture[] = [];
+  const emulateDevice = await createDeviceEmulator(page, scene.height);
+  await emulateDevice(DEVICES[0]);
   await scene.prepare?.(context);
   await page.goto(fontScale === 1 ? '/' : `/?fontScale=${fontScale}`);
   await page
@@ -49,14 +63,13 @@ async function captureVariants(
   if (!scene.isLoading) {
     await context.waitUntilLoaded();
   }
-  for (const {width, height} of VIEWPORTS) {
-    await page.setViewportSize({width, height: scene.height ?? height});
+  for (const device of DEVICES) {
+    await emulateDevice(device);
     for (const colorScheme of COLOR_SCHEMES[language]) {
       await page.emulateMedia({colorScheme});
-      await page.waitForTimeout(RENDER_DELAY_MS);
       captures.push({
-        label: `${width} ${language} ${colorScheme}`,
-        image: await page.screenshot(),
+        label: `${device.width} ${language} ${colorScheme}`,
+        image: await captureStableImage(page),
       });
     }
     (await auditPage(page)).forEach(finding => findings.add(finding));
