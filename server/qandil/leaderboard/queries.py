@@ -3,7 +3,6 @@
 from functools import cache
 
 from sqlalchemy import (
-    ColumnElement,
     DateTime,
     Executable,
     Integer,
@@ -16,7 +15,6 @@ from sqlalchemy import (
     func,
     null,
     select,
-    true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 
@@ -27,11 +25,13 @@ from qandil.models import Club, Institution, Profile, School, Season, Wallet
 SCORE_DECIMALS = 4
 
 SEASON_IDS = bindparam("season_ids", type_=ARRAY(Uuid))
-IS_IN_INSTITUTION = Profile.institution_id == bindparam("institution_id")
-FILTER_BY_SCOPE: dict[Scope, ColumnElement[bool]] = {
-    Scope.SCHOOL: IS_IN_INSTITUTION & (Profile.school_id == bindparam("school_id")),
-    Scope.INSTITUTION: IS_IN_INSTITUTION,
-    Scope.ALL: true(),
+IS_ACTIVE_IN_SEASONS = Profile.active & (Wallet.season_id == any_(SEASON_IDS))
+FILTER_BY_SCOPE = {
+    Scope.SCHOOL: IS_ACTIVE_IN_SEASONS & (Profile.school_id == bindparam("school_id")),
+    Scope.INSTITUTION: (
+        IS_ACTIVE_IN_SEASONS & (Profile.institution_id == bindparam("institution_id"))
+    ),
+    Scope.ALL: IS_ACTIVE_IN_SEASONS,
 }
 GROUP_BY_SEGMENT: dict[
     Segment, tuple[type[Club | School | Institution], SQLColumnExpression[object]]
@@ -75,8 +75,9 @@ def select_student_columns(scope: Scope) -> Executable:
     students = (
         select(Profile.id, score, Profile.display_name, Wallet.club_id, Profile.institution_id)
         .join_from(Profile, Wallet)
-        .join(season_rates, season_rates.c.id == Wallet.season_id)
-        .where(Profile.active, FILTER_BY_SCOPE[scope])
+        # Every wallet matches. An inner join would make the planner underestimate the row count.
+        .outerjoin(season_rates, season_rates.c.id == Wallet.season_id)
+        .where(FILTER_BY_SCOPE[scope])
         .order_by(score.desc(), Wallet.skill_coins.desc(), Profile.display_name, Profile.id)
         .subquery()
     )
@@ -101,7 +102,7 @@ def select_group_rows(segment: Segment, scope: Scope) -> Executable:
             func.count().label("member_count"),
         )
         .join_from(Profile, Wallet)
-        .where(Profile.active, FILTER_BY_SCOPE[scope], Wallet.season_id == any_(SEASON_IDS))
+        .where(FILTER_BY_SCOPE[scope])
         .group_by(member_group_id)
         .subquery()
     )

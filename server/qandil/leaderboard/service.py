@@ -1,7 +1,7 @@
 """A caller's view of cached standings."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -17,7 +17,7 @@ from qandil.leaderboard.schemas import (
     Segment,
 )
 from qandil.leaderboard.standings import BoardKey, Standings, load_standings
-from qandil.snapshot_cache import DEFAULT_MAX_AGE, SnapshotCache
+from qandil.snapshot_cache import SnapshotCache
 
 standings_cache = SnapshotCache(load_standings)
 
@@ -39,11 +39,13 @@ def get_institution_rank(
     return InstitutionRank(standings.rows[index].rank, len(standings.rows))
 
 
-def get_board(
-    caller: Caller, query: BoardQuery, now: datetime, max_age: timedelta = DEFAULT_MAX_AGE
-) -> BoardSchema:
-    standings = standings_cache.get(build_board_key(caller, query), now, max_age)
-    own_row = find_own_row(standings, caller, query.segment)
+def get_board(caller: Caller, query: BoardQuery, now: datetime) -> BoardSchema:
+    standings = standings_cache.get(build_board_key(caller, query), now)
+    return build_board(standings, caller, query.segment)
+
+
+def build_board(standings: Standings, caller: Caller, segment: Segment) -> BoardSchema:
+    own_row = find_own_row(standings, caller, segment)
     return BoardSchema.model_construct(
         rows=list_visible_rows(standings, str(caller.institution_id)),
         own_row=own_row,

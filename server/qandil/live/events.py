@@ -4,9 +4,11 @@ A client connects with `auth: {token}` and emits `watch` with a `BoardQuery`. It
 `board` events with a `BoardUpdate`. A refused `watch` is acknowledged with the API's error shape.
 """
 
+import time
 from datetime import UTC, datetime
 from typing import Protocol, cast
 
+import gevent
 from flask import Flask, request
 from flask_socketio import Namespace, SocketIO
 from pydantic import ValidationError
@@ -15,7 +17,9 @@ from qandil.api.schemas import ErrorSchema, Schema
 from qandil.auth.tokens import authenticate_token, verify_token
 from qandil.errors import ApiError, InvalidInputError
 from qandil.leaderboard.schemas import BoardQuery
-from qandil.live.feed import PUBLISH_INTERVAL, Connection, LiveFeed
+from qandil.live.feed import PUBLISH_INTERVAL_SECONDS, Connection, LiveFeed
+
+MIN_PAUSE_SECONDS = 0.2
 
 
 class SocketRequest(Protocol):
@@ -45,7 +49,8 @@ class LiveNamespace(Namespace):
         except (ValidationError, ApiError):
             return False
         expires_at = datetime.fromtimestamp(verify_token(token).expiry_timestamp, UTC)
-        self._feed.connections[get_socket_id()] = Connection(caller, expires_at)
+        socket_id = get_socket_id()
+        self._feed.connections[socket_id] = Connection(socket_id, caller, expires_at)
         # Started here, so that the scheduler and CLI processes never run the loop.
         if not self._is_publishing:
             self._is_publishing = True
@@ -66,9 +71,10 @@ class LiveNamespace(Namespace):
 
     def _run_publish_loop(self) -> None:
         while True:
-            self._socketio.sleep(PUBLISH_INTERVAL.seconds)
+            next_start_time = time.monotonic() + PUBLISH_INTERVAL_SECONDS
             try:
                 with self._app.app_context():
                     self._feed.publish_changes(datetime.now(UTC))
             except Exception:
                 self._app.logger.exception("Publishing board updates failed")
+            gevent.sleep(max(next_start_time - time.monotonic(), MIN_PAUSE_SECONDS))

@@ -3,6 +3,7 @@
 Each worker reads changes from PostgreSQL, so workers need no message queue between them.
 """
 
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -14,10 +15,13 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from qandil.auth.callers import Caller, StudentCaller
 from qandil.database import db
 from qandil.leaderboard.schemas import BoardQuery, BoardRow, BoardSchema, BoardUpdateSchema
-from qandil.leaderboard.service import get_board
+from qandil.leaderboard.service import build_board, build_board_key, get_board, standings_cache
+from qandil.leaderboard.standings import BoardKey
 from qandil.models import Profile
 
-PUBLISH_INTERVAL = timedelta(seconds=1)
+PUBLISH_INTERVAL_SECONDS = 2
+# The age of a snapshot that a request built adds to the delay of an update.
+MAX_PUBLISHED_SNAPSHOT_AGE = timedelta(seconds=0.25)
 
 SELECT_ACCESS_KEYS = select(Profile.id, Profile.token_version, Profile.school_id).where(
     Profile.id == any_(bindparam("profile_ids", type_=ARRAY(Uuid))), Profile.active
@@ -32,6 +36,7 @@ class Subscription:
 
 @dataclass
 class Connection:
+    socket_id: str
     caller: Caller
     token_expires_at: datetime
     subscription: Subscription | None = None
@@ -53,7 +58,7 @@ class LiveFeed:
         connection = self.connections[socket_id]
         # Requests that wait for a snapshot hold pooled connections, so its builder needs one first.
         db.session.connection()
-        board = get_board(connection.caller, query, now, PUBLISH_INTERVAL)
+        board = get_board(connection.caller, query, now)
         connection.subscription = Subscription(query, board)
         self._send_update(socket_id, query, board, sent_rows=[])
 
@@ -61,24 +66,32 @@ class LiveFeed:
         if not self.connections:
             return
         self._disconnect_revoked(now)
-        for socket_id, connection in list(self.connections.items()):
-            if (subscription := connection.subscription) is None:
-                continue
-            board = get_board(connection.caller, subscription.query, now, PUBLISH_INTERVAL)
-            # The socket may have subscribed again while the snapshot was loading.
-            if connection.subscription is subscription and board != subscription.sent_board:
-                sent_rows, subscription.sent_board = subscription.sent_board.rows, board
-                self._send_update(socket_id, subscription.query, board, sent_rows)
-            self._socketio.sleep(0)
+        for key, viewers in self._group_by_board().items():
+            standings = standings_cache.get(key, now, MAX_PUBLISHED_SNAPSHOT_AGE)
+            for connection, subscription in viewers:
+                board = build_board(standings, connection.caller, key.segment)
+                # The socket may have subscribed again since it was grouped.
+                if connection.subscription is subscription and board != subscription.sent_board:
+                    sent_rows, subscription.sent_board = subscription.sent_board.rows, board
+                    self._send_update(connection.socket_id, subscription.query, board, sent_rows)
+                self._socketio.sleep(0)
+
+    def _group_by_board(self) -> dict[BoardKey, list[tuple[Connection, Subscription]]]:
+        viewers_by_key = defaultdict(list)
+        for connection in self.connections.values():
+            if subscription := connection.subscription:
+                key = build_board_key(connection.caller, subscription.query)
+                viewers_by_key[key].append((connection, subscription))
+        return viewers_by_key
 
     def _disconnect_revoked(self, now: datetime) -> None:
-        connections = list(self.connections.items())
-        profile_ids = [connection.caller.id for _, connection in connections]
+        connections = list(self.connections.values())
+        profile_ids = [connection.caller.id for connection in connections]
         rows = db.session.execute(SELECT_ACCESS_KEYS, {"profile_ids": profile_ids})
         access_keys = {tuple(row) for row in rows}
-        for socket_id, connection in connections:
+        for connection in connections:
             if connection.access_key not in access_keys or now >= connection.token_expires_at:
-                disconnect(socket_id, namespace="/")
+                disconnect(connection.socket_id, namespace="/")
 
     def _send_update(
         self, socket_id: str, query: BoardQuery, board: BoardSchema, sent_rows: list[BoardRow]

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from qandil.auth.tokens import create_token
-from qandil.live.feed import PUBLISH_INTERVAL
+from qandil.live.feed import PUBLISH_INTERVAL_SECONDS
 from tests.exchange.requests import confirm_quote, create_quote_id, exchange_coins
 from tests.factories import create_institution, create_log, create_school, create_student
 from tests.market.factories import create_tick
@@ -33,7 +33,7 @@ def watch_board(connect_socket):
 @pytest.fixture
 def publish_changes(app, clock):
     def run_cycle():
-        clock.shift(PUBLISH_INTERVAL)
+        clock.shift(PUBLISH_INTERVAL_SECONDS)
         app.extensions["live_feed"].publish_changes(datetime.now(UTC))
 
     return run_cycle
