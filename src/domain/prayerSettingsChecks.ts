@@ -4,7 +4,7 @@ import {
   type PrayerTimes,
 } from './prayerTimes';
 import {listSeasonDates, type SeasonDates} from './season';
-import {formatTimeInZone} from './zonedTime';
+import {formatTimeAtOffset} from './zonedTime';
 
 const EARLIEST_DHUHR = '10:30';
 const LATEST_DHUHR = '15:30';
@@ -18,11 +18,11 @@ export function countDaysWithoutTimes(
   ).length;
 }
 
-/** Swapped coordinates or a missing sign move Dhuhr far from midday in `timeZone`. */
+/** Swapped coordinates or a missing sign move Dhuhr far from local midday. */
 export function areTimesPlausible(
   times: PrayerTimes,
-  timeZone: string,
+  utcOffsetMinutes: number,
 ): boolean {
-  const dhuhr = formatTimeInZone(times.dhuhr, timeZone);
+  const dhuhr = formatTimeAtOffset(times.dhuhr, utcOffsetMinutes);
   return dhuhr >= EARLIEST_DHUHR && dhuhr <= LATEST_DHUHR;
 }

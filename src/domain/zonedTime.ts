@@ -1,9 +1,12 @@
-/** Formats `instant` as `HH:mm` in the IANA `timeZone`. */
-export function formatTimeInZone(instant: Date, timeZone: string): string {
-  return new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  }).format(instant);
+import {addMinutes} from 'date-fns/addMinutes';
+
+/**
+ * Formats `instant` as `HH:mm`. It takes an offset because Hermes throws on a
+ * time zone name that the operating system does not list.
+ */
+export function formatTimeAtOffset(
+  instant: Date,
+  utcOffsetMinutes: number,
+): string {
+  return addMinutes(instant, utcOffsetMinutes).toISOString().slice(11, 16);
 }

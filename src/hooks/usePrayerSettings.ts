@@ -1,12 +1,20 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {PrayerSettings} from '../domain/prayerTimes';
 import {
   deletePrayerSettings,
+  fetchPrayerSettings,
   savePrayerSettings,
 } from '../services/prayerSettings';
 import {schoolKeys} from './useSchools';
 
-/** The list of schools carries each school's settings. */
+export function usePrayerSettings(schoolId: string) {
+  return useQuery({
+    queryKey: [...schoolKeys.all, schoolId, 'prayerSettings'],
+    queryFn: () => fetchPrayerSettings(schoolId),
+  });
+}
+
+/** Covers the list of schools, which also carries the settings. */
 function useInvalidateSchools() {
   const queryClient = useQueryClient();
   return () => queryClient.invalidateQueries({queryKey: schoolKeys.all});

@@ -1,9 +1,12 @@
+import {toLocalDate} from '../../../src/domain/localDate';
 import {refuseRequest} from '../refuseRequest';
 import type {ApiState, Handlers} from '../types';
 
 export function createPrayerSettingsState() {
   return {};
 }
+
+const KOLKATA_OFFSET_MINUTES = 330;
 
 function getSchool(state: ApiState, schoolId: string) {
   return (
@@ -13,6 +16,17 @@ function getSchool(state: ApiState, schoolId: string) {
 }
 
 export const prayerSettingsHandlers: Handlers = {
+  'GET /schools/{schoolId}/prayer-settings': ({path}, state) => {
+    const school = getSchool(state, path.schoolId);
+    return {
+      schoolName: school.name,
+      settings: school.prayerSettings,
+      season: state.settings.season,
+      timeZone: 'Asia/Kolkata',
+      today: toLocalDate(new Date()),
+      utcOffsetMinutes: KOLKATA_OFFSET_MINUTES,
+    };
+  },
   'PUT /schools/{schoolId}/prayer-settings': ({path, body}, state) => {
     getSchool(state, path.schoolId).prayerSettings = body;
     return body;

@@ -1,11 +1,10 @@
 import type {SceneContext} from '../support/createSceneContext';
-import {defineScene} from '../support/scenes';
+import {defineScene, defineScreenScenes} from '../support/scenes';
 
-async function openPrayerTimes({page, pressButton, t}: SceneContext) {
+async function openPrayerTimes({pressButton, t}: SceneContext) {
   await pressButton(t('common.settings'));
   await pressButton(t('settings.schools.title'));
   await pressButton(t('settings.schools.prayerTimes'));
-  await page.getByLabel(t('prayerTimes.coordinates')).waitFor();
 }
 
 function definePrayerTimesScene(
@@ -27,11 +26,14 @@ function enterCoordinates({page, t}: SceneContext, coordinates: string) {
   return page.getByLabel(t('prayerTimes.coordinates')).fill(coordinates);
 }
 
-definePrayerTimesScene('loaded', 'admin');
+defineScreenScenes('prayerTimes', {
+  login: 'admin',
+  apiPath: /prayer-settings$/,
+  height: 1000,
+  open: openPrayerTimes,
+});
 
 definePrayerTimesScene('empty', 'newAdmin');
-
-definePrayerTimesScene('offline', 'admin', ({goOffline}) => goOffline());
 
 definePrayerTimesScene('invalid', 'newAdmin', ({pressButton, t}) =>
   pressButton(t('prayerTimes.save')),
@@ -50,9 +52,10 @@ definePrayerTimesScene('remove', 'admin', ({pressButton, t}) =>
 );
 
 definePrayerTimesScene(
-  'error',
+  'saveError',
   'admin',
-  async ({failRequests, pressButton, t}) => {
+  async ({failRequests, page, pressButton, t}) => {
+    await page.getByLabel(t('prayerTimes.coordinates')).waitFor();
     await failRequests(/prayer-settings$/);
     await pressButton(t('prayerTimes.save'));
   },

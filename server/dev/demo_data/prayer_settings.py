@@ -1,17 +1,16 @@
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from qandil.database import db
+from qandil.institutions.time_zones import get_offset_minutes
 from qandil.models import Institution, School
 from qandil.prayer_settings.schemas import PrayerAdjustmentsSchema, PrayerSettingsSchema
 from qandil.prayer_settings.service import set_settings
 
 SCHOOLS_WITHOUT_SETTINGS = ("Al-Noor Hifz College", "Al-Falah Secondary School")
-SECONDS_PER_DEGREE = 240
-# Nearer to the date line, solar noon can fall on another calendar date.
-MAX_LONGITUDE = 170
+MINUTES_PER_DEGREE = 4
+MAX_LONGITUDE = 180
 
 
 def seed_prayer_settings(now: datetime) -> None:
@@ -26,12 +25,11 @@ def seed_prayer_settings(now: datetime) -> None:
 
 def build_settings(time_zone: str, now: datetime) -> PrayerSettingsSchema:
     """Place a school near the meridian of `time_zone`, which can be any zone."""
-    utc_offset = now.astimezone(ZoneInfo(time_zone)).utcoffset()
-    meridian = utc_offset.total_seconds() / SECONDS_PER_DEGREE if utc_offset else 0
+    meridian = get_offset_minutes(time_zone, now) / MINUTES_PER_DEGREE
     is_indonesian = time_zone == "Asia/Jakarta"
     return PrayerSettingsSchema(
         latitude=-5.43 if is_indonesian else 16.27,
-        longitude=round(min(meridian, MAX_LONGITUDE) - 0.04, 2),
+        longitude=round(min(meridian + 0.26, MAX_LONGITUDE), 2),
         method="Singapore" if is_indonesian else "MuslimWorldLeague",
         asr_rule="standard",
         adjustments=PrayerAdjustmentsSchema(fajr=0, dhuhr=0, asr=0, maghrib=2, isha=0),

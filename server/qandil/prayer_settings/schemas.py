@@ -1,8 +1,10 @@
+from datetime import date
 from typing import Annotated, Literal
 
 from pydantic import Field
 
 from qandil.api.schemas import Schema
+from qandil.seasons.schemas import SeasonSchema
 
 AdjustmentMinutes = Annotated[int, Field(ge=-60, le=60)]
 CalculationMethod = Literal[
@@ -35,3 +37,14 @@ class PrayerSettingsSchema(Schema):
     method: CalculationMethod
     asr_rule: Literal["standard", "hanafi"]
     adjustments: PrayerAdjustmentsSchema
+
+
+class SchoolPrayerSettings(Schema):
+    """A school's settings, with the other inputs of a preview of today's times."""
+
+    school_name: str
+    settings: PrayerSettingsSchema | None
+    season: SeasonSchema
+    time_zone: str
+    today: date = Field(description="The current date in timeZone.")
+    utc_offset_minutes: int = Field(description="The current offset of timeZone.")

@@ -18,13 +18,23 @@ def settings_path(institution):
 
 
 def test_new_school_has_no_settings(admin_client, settings_path):
-    assert admin_client.get(settings_path).status_code == 404
+    assert admin_client.get(settings_path).json["settings"] is None
+
+
+def test_preview_inputs_follow_the_time_zone(create_client):
+    institution = factories.create_institution("Pacific/Auckland")
+    school = factories.get_first_school(institution)
+    client = create_client(factories.create_admin(institution))
+
+    body = client.get(f"/schools/{school.id}/prayer-settings").json
+
+    assert (body["today"], body["utcOffsetMinutes"]) == ("2027-02-20", 780)
 
 
 def test_saved_settings_are_returned(admin_client, settings_path):
     admin_client.put(settings_path, json=SETTINGS)
 
-    assert admin_client.get(settings_path).json == SETTINGS
+    assert admin_client.get(settings_path).json["settings"] == SETTINGS
 
 
 def test_second_save_replaces_settings(admin_client, settings_path):
@@ -33,7 +43,7 @@ def test_second_save_replaces_settings(admin_client, settings_path):
 
     admin_client.put(settings_path, json=changed_settings)
 
-    assert admin_client.get(settings_path).json == changed_settings
+    assert admin_client.get(settings_path).json["settings"] == changed_settings
 
 
 def test_delete_removes_settings(admin_client, settings_path):
@@ -41,7 +51,7 @@ def test_delete_removes_settings(admin_client, settings_path):
 
     admin_client.delete(settings_path)
 
-    assert admin_client.get(settings_path).status_code == 404
+    assert admin_client.get(settings_path).json["settings"] is None
 
 
 def test_delete_without_settings_succeeds(admin_client, settings_path):

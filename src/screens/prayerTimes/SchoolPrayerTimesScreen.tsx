@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {CachedDataBanner} from '../../components/CachedDataBanner';
-import {EmptyState} from '../../components/EmptyState';
 import {FormScrollView} from '../../components/FormScrollView';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {useInstitution} from '../../hooks/useInstitution';
-import {useSchools} from '../../hooks/useSchools';
+import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
+import {usePrayerSettings} from '../../hooks/usePrayerSettings';
 import type {ScreenProps} from '../../types/navigation';
 import {PrayerSettingsForm} from './components/PrayerSettingsForm';
 
@@ -14,35 +13,27 @@ export function SchoolPrayerTimesScreen({
   route,
 }: ScreenProps<'SchoolPrayerTimes'>) {
   const {t} = useTranslation();
-  const institutionQuery = useInstitution();
-  const schoolsQuery = useSchools();
-  const school = schoolsQuery.data?.find(
-    ({id}) => id === route.params.schoolId,
-  );
+  const {schoolId} = route.params;
+  const query = usePrayerSettings(schoolId);
   return (
     <Screen>
       <ScreenHeader
         hasBackButton
         title={t('prayerTimes.title')}
-        subtitle={school?.name}
+        subtitle={query.data?.schoolName}
       />
       <FormScrollView>
-        <CachedDataBanner query={schoolsQuery} />
-        <QueryContent query={institutionQuery}>
-          {institution => (
-            <QueryContent query={schoolsQuery}>
-              {() =>
-                school ? (
-                  <PrayerSettingsForm
-                    school={school}
-                    institution={institution}
-                  />
-                ) : (
-                  <EmptyState title={t('errors.not_found')} />
-                )
-              }
-            </QueryContent>
-          )}
+        <CachedDataBanner query={query} />
+        <QueryContent
+          query={query}
+          skeleton={
+            <>
+              <SkeletonBlock className="my-5 h-[50px] rounded-2xl" />
+              <SkeletonBlock className="mb-5 h-[50px] rounded-2xl" />
+              <SkeletonRows rowCount={5} />
+            </>
+          }>
+          {school => <PrayerSettingsForm schoolId={schoolId} school={school} />}
         </QueryContent>
       </FormScrollView>
     </Screen>

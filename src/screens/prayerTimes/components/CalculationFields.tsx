@@ -23,7 +23,7 @@ export function CalculationFields({control}: CalculationFieldsProps) {
   const method = useController({control, name: 'method'}).field;
   const asrRule = useController({control, name: 'asrRule'}).field;
   return (
-    <View className="gap-3">
+    <View className="mb-2 gap-3">
       <FormTextField
         control={control}
         name="coordinates"

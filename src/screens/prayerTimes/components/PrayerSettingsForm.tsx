@@ -20,21 +20,22 @@ import {PrayerTimesPreview} from './PrayerTimesPreview';
 import {RemoveSettingsButton} from './RemoveSettingsButton';
 
 type PrayerSettingsFormProps = {
-  school: Schemas['School'];
-  institution: Schemas['Institution'];
+  schoolId: string;
+  school: Schemas['SchoolPrayerSettings'];
 };
 
 export function PrayerSettingsForm({
+  schoolId,
   school,
-  institution,
 }: PrayerSettingsFormProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const saveSettings = useSavePrayerSettings(school.id);
-  const {control, formState, handleSubmit, reset, setValue, watch} = useForm({
+  const saveSettings = useSavePrayerSettings(schoolId);
+  const {control, formState, handleSubmit, setValue, watch} = useForm({
     resolver: zodResolver(prayerSettingsSchema),
     mode: 'onTouched',
-    defaultValues: buildFormValues(school.prayerSettings),
+    values: buildFormValues(school.settings),
+    resetOptions: {keepDirtyValues: true},
   });
   const draftSettings = prayerSettingsSchema.safeParse(watch()).data;
 
@@ -52,7 +53,7 @@ export function PrayerSettingsForm({
       {draftSettings ? (
         <PrayerTimesPreview
           settings={draftSettings}
-          institution={institution}
+          school={school}
           onAdjust={(prayer, minutes) =>
             setValue(`adjustments.${prayer}`, minutes, {shouldDirty: true})
           }
@@ -74,10 +75,7 @@ export function PrayerSettingsForm({
         onPress={submitForm}
         className="mt-auto"
       />
-      <RemoveSettingsButton
-        school={school}
-        onRemoved={() => reset(buildFormValues(null))}
-      />
+      <RemoveSettingsButton school={school} schoolId={schoolId} />
       <UnsavedChangesGuard
         hasChanges={formState.isDirty && !saveSettings.isSuccess}
       />

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ActivityIcon} from '../../../components/ActivityIcon';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import {Add, Minus} from '../../../constants/icons';
 import {MAX_ADJUSTMENT_MINUTES, type Prayer} from '../../../domain/prayerTimes';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
 type PrayerTimeRowProps = {
   prayer: Prayer;
@@ -20,10 +22,12 @@ export function PrayerTimeRow({
   onAdjust,
 }: PrayerTimeRowProps) {
   const {t} = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   const name = t(`today.activityNames.${prayer}`);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-1 py-2">
-      <View accessible className="shrink">
+    <View className="flex-row flex-wrap items-center gap-x-3 py-2">
+      {!isNarrowLayout && <ActivityIcon typeCode={prayer} size={40} />}
+      <View accessible className="shrink grow">
         <AppText variant="label">{name}</AppText>
         {adjustment !== 0 && (
           <AppText variant="caption" color="link">
@@ -47,7 +51,7 @@ export function PrayerTimeRow({
           aria-live="polite"
           variant="heading"
           className="min-w-[60px] text-center">
-          {time ?? '––:––'}
+          {time ?? '--:--'}
         </AppText>
         <IconButton
           icon={Add}

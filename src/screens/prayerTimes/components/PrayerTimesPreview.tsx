@@ -13,24 +13,24 @@ import {
   type Prayer,
   type PrayerSettings,
 } from '../../../domain/prayerTimes';
-import {formatTimeInZone} from '../../../domain/zonedTime';
+import {formatTimeAtOffset} from '../../../domain/zonedTime';
 import {formatDate} from '../../../i18n/dates';
 import type {Schemas} from '../../../services/apiTypes';
 import {PrayerTimeRow} from './PrayerTimeRow';
 
 type PrayerTimesPreviewProps = {
   settings: PrayerSettings;
-  institution: Schemas['Institution'];
+  school: Schemas['SchoolPrayerSettings'];
   onAdjust: (prayer: Prayer, minutes: number) => void;
 };
 
 export function PrayerTimesPreview({
   settings,
-  institution,
+  school,
   onAdjust,
 }: PrayerTimesPreviewProps) {
   const {t} = useTranslation();
-  const {season, timeZone, today} = institution;
+  const {season, timeZone, today, utcOffsetMinutes} = school;
   const times = calculatePrayerTimes(settings, season, today);
   const missingDayCount = countDaysWithoutTimes(settings, season);
   return (
@@ -50,7 +50,7 @@ export function PrayerTimesPreview({
           detail={t('prayerTimes.unavailableDetail')}
         />
       )}
-      {times && !areTimesPlausible(times, timeZone) && (
+      {times && !areTimesPlausible(times, utcOffsetMinutes) && (
         <Banner
           message={t('prayerTimes.implausible')}
           detail={t('prayerTimes.implausibleDetail')}
@@ -61,7 +61,7 @@ export function PrayerTimesPreview({
           <PrayerTimeRow
             key={prayer}
             prayer={prayer}
-            time={times && formatTimeInZone(times[prayer], timeZone)}
+            time={times && formatTimeAtOffset(times[prayer], utcOffsetMinutes)}
             adjustment={settings.adjustments[prayer]}
             onAdjust={minutes => onAdjust(prayer, minutes)}
           />

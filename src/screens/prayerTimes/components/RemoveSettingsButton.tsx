@@ -8,18 +8,18 @@ import type {Schemas} from '../../../services/apiTypes';
 import {notifySuccess} from '../../../services/toast';
 
 type RemoveSettingsButtonProps = {
-  school: Schemas['School'];
-  onRemoved: () => void;
+  schoolId: string;
+  school: Schemas['SchoolPrayerSettings'];
 };
 
 /** Renders no button for a school without settings. */
 export function RemoveSettingsButton({
+  schoolId,
   school,
-  onRemoved,
 }: RemoveSettingsButtonProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const deleteSettings = useDeletePrayerSettings(school.id);
+  const deleteSettings = useDeletePrayerSettings(schoolId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function closeSheet() {
@@ -32,14 +32,13 @@ export function RemoveSettingsButton({
       onSuccess: () => {
         setIsConfirming(false);
         notifySuccess(t('prayerTimes.removed'));
-        onRemoved();
       },
     });
   }
 
   return (
     <>
-      {school.prayerSettings && (
+      {school.settings && (
         <Button
           variant="destructive"
           label={t('prayerTimes.remove')}
@@ -51,7 +50,7 @@ export function RemoveSettingsButton({
         <ConfirmSheet
           isDestructive
           title={t('prayerTimes.removeTitle')}
-          message={t('prayerTimes.removeMessage', {school: school.name})}
+          message={t('prayerTimes.removeMessage', {school: school.schoolName})}
           confirmLabel={t('prayerTimes.remove')}
           isLoading={deleteSettings.isPending}
           error={deleteSettings.error}
