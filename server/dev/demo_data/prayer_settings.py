@@ -1,4 +1,5 @@
 from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
@@ -25,7 +26,7 @@ def seed_prayer_settings(now: datetime) -> None:
 
 def build_settings(time_zone: str, now: datetime) -> PrayerSettingsSchema:
     """Place a school near the meridian of `time_zone`, which can be any zone."""
-    meridian = get_offset_minutes(time_zone, now) / MINUTES_PER_DEGREE
+    meridian = get_offset_minutes(ZoneInfo(time_zone), now) / MINUTES_PER_DEGREE
     is_indonesian = time_zone == "Asia/Jakarta"
     return PrayerSettingsSchema(
         latitude=-5.43 if is_indonesian else 16.27,

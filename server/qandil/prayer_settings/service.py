@@ -1,5 +1,6 @@
 from datetime import datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from qandil.auth.callers import AdminCaller
 from qandil.institutions.time_zones import get_offset_minutes
@@ -18,7 +19,7 @@ def get_settings(school_id: UUID, admin: AdminCaller, now: datetime) -> SchoolPr
             "season": admin.season,
             "time_zone": admin.time_zone,
             "today": get_local_date(admin.time_zone, now),
-            "utc_offset_minutes": get_offset_minutes(admin.time_zone, now),
+            "utc_offset_minutes": get_offset_minutes(ZoneInfo(admin.time_zone), now),
         }
     )
 
