@@ -22,13 +22,13 @@ DEFAULT_TYPES = (
     DefaultType("asr", "Asr", coins=10),
     DefaultType("maghrib", "Maghrib", coins=10),
     DefaultType("isha", "Isha", coins=10),
-    DefaultType("taraweeh", "Taraweeh", coins=10),
     DefaultType(
         "quran", "Quran reading", coins=1, max_per_day=5, max_coins_per_day=50, needs_quantity=True
     ),
     DefaultType("fast", "Fast", coins=20),
     DefaultType("charity", "Charity", coins=10, max_per_day=3),
     DefaultType("dhikr", "Dhikr", coins=5, max_per_day=3),
+    DefaultType("taraweeh", "Taraweeh", coins=10),
 )
 
 

@@ -34,7 +34,7 @@ def test_download_lists_the_activity_types_in_order(download_state):
     activity_types = download_state()["referenceData"]["activityTypes"]
 
     codes = " ".join(activity_type["code"] for activity_type in activity_types)
-    assert codes == "fajr dhuhr asr maghrib isha taraweeh quran fast charity dhikr"
+    assert codes == "fajr dhuhr asr maghrib isha quran fast charity dhikr taraweeh"
 
 
 def test_download_excludes_other_students_logs(download_state, institution):
