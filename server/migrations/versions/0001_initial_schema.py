@@ -358,7 +358,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_activity_logs_counted",
         "activity_logs",
-        ["season_id", "activity_date", "student_id"],
+        ["season_id", "student_id", "activity_date"],
         unique=False,
         postgresql_where=sa.text("reject_reason IS NULL AND deleted_at IS NULL"),
     )

@@ -91,8 +91,8 @@ Index(None, ActivityLog.student_id, ActivityLog.season_id, ActivityLog.revision)
 Index(
     "ix_activity_logs_counted",
     ActivityLog.season_id,
-    ActivityLog.activity_date,
     ActivityLog.student_id,
+    ActivityLog.activity_date,
     postgresql_where=ActivityLog.is_counted.expression,
 )
 Index(
