@@ -28,4 +28,4 @@ export type TextVariant = keyof typeof textVariants;
 export const ARABIC_LINE_HEIGHT_RATIO = 1.5;
 export const MAX_FONT_SCALE = 2;
 /** The header does not scroll, so its text grows less than the content. */
-export const FIXED_BAR_FONT_SCALE = 1.3;
+export const FIXED_BAR_FONT_SCALE = 1.2;
