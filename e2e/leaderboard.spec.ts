@@ -79,9 +79,7 @@ test('a student who confirms a quote after the rate fell overtakes a rival', asy
   await otherPhone.pressButton('Confirm exchange');
 
   await expectRow(page, 0, 'Rank 1, Bilal, 12.00');
-  await expect(page.getByTestId('own-row')).toContainText(
-    '1.00 behind rank 1',
-  );
+  await expect(page.getByTestId('own-row')).toContainText('1.00 behind rank 1');
 });
 
 test('a board shows its age offline and catches up on reconnect', async ({

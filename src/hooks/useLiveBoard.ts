@@ -20,10 +20,7 @@ function getBoardKey({segment, scope}: BoardQuery) {
 }
 
 /** Writes pushed boards to the query cache while `isVisible` is true. */
-function useLiveFeed(
-  {segment, scope}: BoardQuery,
-  isVisible: boolean,
-): FeedStatus {
+function useLiveFeed({segment, scope}: BoardQuery, isVisible: boolean) {
   const {apiBaseUrl} = useDependencies();
   const {token} = useSession();
   const queryClient = useQueryClient();
@@ -56,19 +53,22 @@ function useLiveFeed(
 
   useEffect(() => feed?.watchBoard({segment, scope}), [feed, segment, scope]);
 
-  return isOnline ? status : 'offline';
+  const feedStatus: FeedStatus = isOnline ? status : 'offline';
+  return {feed, feedStatus};
 }
 
 /** A board that the socket keeps current, and that is polled while the socket is down. */
 export function useLiveBoard(query: BoardQuery) {
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
-  const feedStatus = useLiveFeed(query, isVisible);
+  const {feed, feedStatus} = useLiveFeed(query, isVisible);
   const boardQuery = useQuery({
     queryKey: getBoardKey(query),
     queryFn: () => fetchBoard(query),
-    enabled: isVisible && feedStatus !== 'live',
+    enabled: ({state}) => isVisible && (feedStatus !== 'live' || !state.data),
     refetchInterval: POLL_INTERVAL_MS,
   });
-  return {boardQuery, feedStatus};
+  // The response may be older than the last push, so the socket sends its whole board again.
+  const refreshBoard = () => boardQuery.refetch().then(feed?.renewSubscription);
+  return {boardQuery, feedStatus, refreshBoard};
 }

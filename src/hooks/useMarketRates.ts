@@ -10,6 +10,7 @@ export function useMarketRates() {
   return useQuery({
     queryKey: marketRatesKey,
     queryFn: fetchMarketRates,
+    staleTime: 30_000,
     enabled: useIsFocused(),
     refetchInterval: ({state}) =>
       state.data?.nextUpdateAt

@@ -1,6 +1,7 @@
 import {io, type Socket} from 'socket.io-client';
 import type {Schemas} from './apiTypes';
 
+const CONNECT_TIMEOUT_MS = 10_000;
 const REFUSAL_RETRY_DELAY_MS = 10_000;
 const ORIGIN_PATTERN = /^https?:\/\/[^/]+/;
 
@@ -21,6 +22,8 @@ type LiveFeedOptions = {
 export type LiveFeed = {
   /** Replaces the watched board. The subscription is renewed after a reconnect. */
   watchBoard: (query: BoardQuery) => void;
+  /** Requests the whole watched board again. */
+  renewSubscription: () => void;
   close: () => void;
 };
 
@@ -33,6 +36,7 @@ function createSocket(apiBaseUrl: string, token: string): LiveSocket {
     auth: {token},
     // HTTP long-polling would need sticky routing between workers.
     transports: ['websocket'],
+    timeout: CONNECT_TIMEOUT_MS,
     forceNew: true,
   });
 }
@@ -48,7 +52,7 @@ export function openLiveFeed({
   let rows: Schemas['BoardRow'][] = [];
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function sendWatch() {
+  function renewSubscription() {
     if (watchedQuery && socket.connected) {
       socket.emit('watch', watchedQuery);
     }
@@ -62,7 +66,7 @@ export function openLiveFeed({
     }
   }
 
-  socket.on('connect', sendWatch);
+  socket.on('connect', renewSubscription);
   socket.on('connect_error', handleConnectionLost);
   socket.on('disconnect', handleConnectionLost);
   socket.on('board', ({segment, scope, rowCount, changedRows, ...summary}) => {
@@ -76,8 +80,9 @@ export function openLiveFeed({
   return {
     watchBoard(query) {
       watchedQuery = query;
-      sendWatch();
+      renewSubscription();
     },
+    renewSubscription,
     close() {
       clearTimeout(retryTimer);
       socket.removeAllListeners();

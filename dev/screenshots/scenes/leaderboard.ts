@@ -68,7 +68,10 @@ defineScene('leaderboard-polling', {
   login: 'newStudent',
   prepare: ({page}) =>
     page.routeWebSocket(SOCKET_URL, socket => socket.close()),
-  open: openLeaderboard,
+  open: async context => {
+    await openLeaderboard(context);
+    await context.page.getByRole('alert').waitFor();
+  },
 });
 
 defineScene('leaderboard-offline', {

@@ -23,9 +23,9 @@ PUBLISH_INTERVAL_SECONDS = 2
 # The age of a snapshot that a request built adds to the delay of an update.
 MAX_PUBLISHED_SNAPSHOT_AGE = timedelta(seconds=0.25)
 
-SELECT_ACCESS_KEYS = select(Profile.id, Profile.token_version, Profile.school_id).where(
-    Profile.id == any_(bindparam("profile_ids", type_=ARRAY(Uuid))), Profile.active
-)
+SELECT_ACCESS_KEYS = select(
+    Profile.id, Profile.token_version, Profile.school_id, Profile.club_id
+).where(Profile.id == any_(bindparam("profile_ids", type_=ARRAY(Uuid))), Profile.active)
 
 
 @dataclass
@@ -42,10 +42,12 @@ class Connection:
     subscription: Subscription | None = None
 
     @property
-    def access_key(self) -> tuple[UUID, int, UUID | None]:
-        """The profile's values that this connection's access depends on."""
-        school_id = self.caller.school_id if isinstance(self.caller, StudentCaller) else None
-        return self.caller.id, self.caller.token_version, school_id
+    def access_key(self) -> tuple[UUID, int, UUID | None, int | None]:
+        """The profile's values that `caller` relies on. A change ends the connection."""
+        caller = self.caller
+        if isinstance(caller, StudentCaller):
+            return caller.id, caller.token_version, caller.school_id, caller.club_id
+        return caller.id, caller.token_version, None, None
 
 
 class LiveFeed:

@@ -144,8 +144,10 @@ def test_new_tick_reorders_the_board(institution, watch_board, publish_changes):
     assert receive_last_changed_names(socket) == ["Bilal", "Amina"]
 
 
-@pytest.mark.parametrize(("column", "value"), [("active", False), ("token_version", 1)])
-def test_revoked_access_ends_only_that_profiles_socket(
+@pytest.mark.parametrize(
+    ("column", "value"), [("active", False), ("token_version", 1), ("club_id", 2)]
+)
+def test_profile_change_ends_only_that_profiles_socket(
     institution, student, watch_board, publish_changes, column, value
 ):
     sockets = [watch_board(student), watch_board(create_student(institution))]

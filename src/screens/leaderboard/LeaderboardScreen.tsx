@@ -37,7 +37,7 @@ export function LeaderboardScreen() {
   const [preferredScope, setPreferredScope] = useState<Scope>('school');
   const [pinnedRowHeight, setPinnedRowHeight] = useState(0);
   const scope = resolveScope(segment, preferredScope);
-  const {boardQuery, feedStatus} = useLiveBoard({segment, scope});
+  const {boardQuery, feedStatus, refreshBoard} = useLiveBoard({segment, scope});
   const board = boardQuery.data;
   const rows = board?.rows ?? [];
   const podiumRowCount = countPodiumRows(rows);
@@ -73,7 +73,7 @@ export function LeaderboardScreen() {
         segment={segment}
         ownId={ownId}
         coveredHeight={pinnedRowHeight}
-        onRefresh={boardQuery.refetch}>
+        onRefresh={refreshBoard}>
         <ChipRow>
           {scopes.map(value => (
             <Chip

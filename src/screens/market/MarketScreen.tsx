@@ -9,6 +9,7 @@ import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SectionHeader} from '../../components/SectionHeader';
 import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {Clock} from '../../constants/icons';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useMarketRates} from '../../hooks/useMarketRates';
 import {formatDate} from '../../i18n/dates';
 import type {Schemas} from '../../services/apiTypes';
@@ -29,6 +30,7 @@ const skeleton = (
 export function MarketScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const ratesQuery = useMarketRates();
 
   function getSubtitle() {
@@ -36,7 +38,7 @@ export function MarketScreen() {
     if (nextUpdateAt === null) {
       return t('market.finalRates');
     }
-    return nextUpdateAt && !ratesQuery.isPaused && !ratesQuery.isError
+    return nextUpdateAt && isOnline && !ratesQuery.isError
       ? t('market.ratesUntil', {time: formatDate(nextUpdateAt, 'time')})
       : t('market.rates');
   }

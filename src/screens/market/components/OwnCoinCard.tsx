@@ -19,7 +19,7 @@ type OwnCoinCardProps = {
 export function OwnCoinCard({coin, market}: OwnCoinCardProps) {
   const {t} = useTranslation();
   return (
-    <HeroCard className="gap-1 p-[18px]">
+    <HeroCard className="gap-2 p-[18px]">
       <CoinLink coin={coin} className="gap-2">
         <View className="flex-row items-center gap-3">
           <CoinIcon clubId={coin.clubId} />

@@ -8,7 +8,11 @@ import {useTheme} from '../../../hooks/useTheme';
 export const trendStyles = {
   up: {path: 'M5 1 9.5 9H.5Z', color: 'success', heroColor: 'accent'},
   down: {path: 'M5 9 9.5 1H.5Z', color: 'error', heroColor: 'gold'},
-  flat: {path: 'M1 4H9V6H1Z', color: 'muted', heroColor: 'heroMuted'},
+  flat: {
+    path: 'M2 5a3 3 0 1 0 6 0a3 3 0 1 0-6 0',
+    color: 'muted',
+    heroColor: 'heroMuted',
+  },
 } as const;
 
 type RateChangeProps = {ticks: readonly RateTick[]; isOnHero?: boolean};
