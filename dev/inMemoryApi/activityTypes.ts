@@ -27,7 +27,6 @@ export function buildDefaultActivityTypes(): Schemas['ActivityType'][] {
     buildActivityType('asr', 'Asr', 10),
     buildActivityType('maghrib', 'Maghrib', 10),
     buildActivityType('isha', 'Isha', 10),
-    buildActivityType('taraweeh', 'Taraweeh', 10),
     buildActivityType('quran', 'Quran reading', 1, {
       maxPerDay: 5,
       maxCoinsPerDay: 50,
@@ -36,5 +35,6 @@ export function buildDefaultActivityTypes(): Schemas['ActivityType'][] {
     buildActivityType('fast', 'Fast', 20),
     buildActivityType('charity', 'Charity', 10, {maxPerDay: 3}),
     buildActivityType('dhikr', 'Dhikr', 5, {maxPerDay: 3}),
+    buildActivityType('taraweeh', 'Taraweeh', 10),
   ];
 }

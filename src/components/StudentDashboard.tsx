@@ -53,7 +53,7 @@ export function StudentDashboard({
   ];
   return (
     <View className="gap-3">
-      <HeroCard starCount={14} className="px-[18px] py-4">
+      <HeroCard starCount={8} className="px-[18px] py-4">
         <View className="absolute end-0 top-0">
           <Lantern size={100} />
         </View>
