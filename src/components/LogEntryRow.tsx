@@ -49,7 +49,7 @@ export function LogEntryRow({
     details.push(t('today.pageCount', {count: log.quantity}));
   }
   return (
-    <View className="min-h-[60px] flex-row items-center gap-3 py-2.5">
+    <View className="min-h-[60px] flex-row items-start gap-3 py-2.5">
       <ActivityIcon typeCode={log.typeCode} size={40} />
       <View accessible className="flex-1 items-start gap-1">
         <View className="w-full flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

@@ -8,6 +8,9 @@ import type {Season} from '../domain/studentData';
 import {formatDate} from '../i18n/dates';
 import {AppText} from './AppText';
 
+/** Keeps the longest word of the title on one line beside the lantern. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 export type SeasonHeadlineProps = {
   season: Omit<Season, 'id'>;
   today: LocalDate;
@@ -41,7 +44,11 @@ export function SeasonHeadline({season, today, subtitle}: SeasonHeadlineProps) {
       <AppText variant="caption" color="heroMuted">
         {t('today.dashboard.season', {year: season.hijriYear})}
       </AppText>
-      <AppText role="heading" variant="display" color="white">
+      <AppText
+        role="heading"
+        variant="display"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        color="white">
         {title}
       </AppText>
       {message ? <AppText color="white">{message}</AppText> : subtitle}

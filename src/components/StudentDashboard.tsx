@@ -10,6 +10,7 @@ import type {AssessmentScore, Wallet} from '../domain/studentData';
 import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {AppText} from './AppText';
 import {HeroCard} from './HeroCard';
+import {Icon} from './Icon';
 import {ScoreList} from './ScoreList';
 import {SeasonHeadline, type SeasonHeadlineProps} from './SeasonHeadline';
 import {Tag} from './Tag';
@@ -71,16 +72,17 @@ export function StudentDashboard({
           aria-live="polite"
           className="my-0.5 min-h-6 flex-row items-center gap-2">
           {pendingCoins !== 0 && (
-            <Tag
-              tone="hero"
-              icon={Clock}
-              label={t(
-                pendingCoins > 0
-                  ? 'today.pendingCoins'
-                  : 'today.pendingDeduction',
-                {coins: Math.abs(pendingCoins)},
-              )}
-            />
+            <View className="shrink flex-row items-center gap-1">
+              <Icon glyph={Clock} size={14} color="gold" />
+              <AppText variant="captionStrong" color="gold" className="shrink">
+                {t(
+                  pendingCoins > 0
+                    ? 'today.pendingCoins'
+                    : 'today.pendingDeduction',
+                  {coins: Math.abs(pendingCoins)},
+                )}
+              </AppText>
+            </View>
           )}
           <View className="h-px flex-1 bg-white/20" />
         </View>

@@ -17,7 +17,7 @@ import {
 import type {LocalReplica} from './LocalReplica';
 import {mergeDownload, mergeUpload, mergeWallet} from './mergeResponses';
 
-/** Taps within this time of a download only upload, which halves the requests at iftar. */
+/** Taps within this time of a download only upload, to reduce the load at iftar. */
 const DOWNLOAD_THROTTLE_MS = 60_000;
 
 export interface SyncListeners {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {buildPrayerSettings} from '../../support/prayerFixtures';
 import {advanceTime} from '../../support/renderApp';
 import {getChecklistItem, renderToday} from '../../support/renderToday';
 import {
@@ -29,6 +30,22 @@ test('a tap under Yesterday is dated yesterday', async () => {
   await pressButton(/^Fajr,/);
 
   expect(api.state.sync.logs).toMatchObject([{activityDate: YESTERDAY}]);
+});
+
+test('the next prayer is marked with its time', async () => {
+  await renderToday(
+    api => (api.state.sync.prayerSettings = buildPrayerSettings()),
+  );
+
+  expect(
+    screen.getByRole('button', {name: /, \d\d:\d\d, next prayer$/}),
+  ).toBeOnTheScreen();
+});
+
+test('without prayer times, the dashboard counts the days to Eid', async () => {
+  await renderToday();
+
+  expect(screen.getByText('19 days to Eid')).toBeOnTheScreen();
 });
 
 test('Yesterday is disabled on day 1', async () => {

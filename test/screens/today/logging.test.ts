@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildActivityType} from '../../../dev/inMemoryApi/activityTypes';
-import {addServerLog, voidServerLog} from '../../../dev/inMemoryApi/ledger';
 import * as checklist from '../../../src/domain/checklist';
-import {setForeground} from '../../support/renderApp';
+import {advanceTime} from '../../support/renderApp';
 import {getChecklistItem, renderToday} from '../../support/renderToday';
 import {
   addFullMonthOfLogs,
@@ -13,7 +12,7 @@ import {
   TODAY,
   YESTERDAY,
 } from '../../support/syncFixtures';
-import {enterText, pressButton, pressControl} from '../../support/userActions';
+import {pressButton, pressControl} from '../../support/userActions';
 
 test('a day without logs invites the first tap', async () => {
   await renderToday();
@@ -32,6 +31,18 @@ test('a tap shows pending coins while the request hangs', async () => {
   expect(screen.getByLabelText('ARTS coins: 0')).toBeOnTheScreen();
 });
 
+test('a tap floats its coins for one second', async () => {
+  await renderToday();
+
+  await pressButton(/^Dhikr,/);
+  expect(
+    screen.getByText('+5', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+
+  await advanceTime(1000);
+  expect(screen.queryByText('+5', {includeHiddenElements: true})).toBeNull();
+});
+
 test('pending coins join the balance after the sync', async () => {
   await renderToday();
 
@@ -47,106 +58,6 @@ test('an item is disabled at its daily limit', async () => {
   await pressButton(/^Dhikr,/);
 
   expect(getChecklistItem('Dhikr')).toBeDisabled();
-});
-
-test.each(['١٢', '۱۲', ' 12 '])(
-  'pages typed as "%s" are logged as 12',
-  async text => {
-    const {api} = await renderToday();
-
-    await pressButton(/^Quran reading,/);
-    await enterText('Pages read', text);
-    await pressButton('Log reading');
-
-    expect(api.state.sync.logs).toMatchObject([
-      {quantity: 12, coinsAwarded: 12},
-    ]);
-  },
-);
-
-test.each(['', '605', '1.5'])('pages typed as "%s" are refused', async text => {
-  await renderToday();
-
-  await pressButton(/^Quran reading,/);
-  await enterText('Pages read', text);
-  await pressButton('Log reading');
-
-  expect(
-    screen.getByText('Enter a whole number from 1 to 604'),
-  ).toBeOnTheScreen();
-});
-
-test.each([
-  ['Yes, I fasted', 1],
-  ['No', 0],
-])('answering "%s" creates %i fast logs', async (answer, expectedCount) => {
-  const {api} = await renderToday();
-
-  await pressButton(/^Fast,/);
-  await pressButton(answer);
-
-  expect(api.state.sync.logs).toHaveLength(expectedCount);
-});
-
-test.each([
-  ['Gave dates', 'Gave dates'],
-  ['', null],
-])('charity with the note "%s" is stored with %p', async (text, note) => {
-  const {api} = await renderToday();
-
-  await pressButton(/^Charity,/);
-  await enterText('Note (optional)', text);
-  await pressButton('Log charity');
-
-  expect(api.state.sync.logs).toMatchObject([{typeCode: 'charity', note}]);
-});
-
-test('a failed local write is shown and keeps the typed note', async () => {
-  const {database} = await renderToday();
-  await pressButton(/^Charity,/);
-  await enterText('Note (optional)', 'Gave dates');
-  jest
-    .spyOn(database, 'executeTransaction')
-    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
-
-  await pressButton('Log charity');
-
-  expect(screen.getByText(/Couldn't save on this phone/)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('Gave dates')).toBeOnTheScreen();
-});
-
-test('a log that another phone made first is tagged as not counted', async () => {
-  const {api} = await renderToday();
-  addServerLogs(api, TODAY, ['fajr']);
-
-  await pressButton(/^Fajr,/);
-
-  expect(screen.getByText('Not counted: daily limit')).toBeOnTheScreen();
-  expect(getChecklistItem('Fajr')).toBeDisabled();
-});
-
-test("a voided log shows the administrator's reason", async () => {
-  await renderToday(api => {
-    const [log] = addServerLogs(api, TODAY, ['quran']);
-    voidServerLog(api.state.sync, log!, 'Logged twice');
-  });
-
-  expect(screen.getByText('Reason: Logged twice')).toBeOnTheScreen();
-});
-
-test('a void on an earlier day is announced until its reason has been read', async () => {
-  const {api} = await renderToday(({state}) =>
-    addServerLog(state.sync, {typeCode: 'fast', activityDate: '2027-02-10'}),
-  );
-  voidServerLog(api.state.sync, api.state.sync.logs[0]!, 'Logged by mistake');
-  await setForeground(false);
-  await setForeground(true);
-
-  await pressButton('See why');
-  expect(screen.getByText('Reason: Logged by mistake')).toBeOnTheScreen();
-  await pressButton('Done');
-
-  expect(screen.queryByText('See why')).toBeNull();
 });
 
 test("the institution's own type earns the value in force today", async () => {

@@ -47,7 +47,10 @@ export function ActivityRow({
           aria-label={[name, subtitle, pendingLabel].filter(Boolean).join(', ')}
           className="min-h-[68px] flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
           {...pressProps}>
-          <ActivityIcon typeCode={activityType.code} />
+          <ActivityIcon
+            typeCode={activityType.code}
+            size={isNarrow ? 32 : 44}
+          />
           <View className="flex-1">
             <AppText variant="label">{name}</AppText>
             <View className="min-h-6 flex-row flex-wrap items-center gap-x-1.5">
@@ -92,13 +95,13 @@ export function ActivityRow({
         <UndoButton
           activityName={name}
           logs={item.countedLogs}
-          className="-mt-3 ms-12 self-start px-2"
+          className="-mt-3 ms-9 self-start px-2"
         />
       )}
       <ItemNotices
         activityType={activityType}
         date={date}
-        className="pb-3 ps-14"
+        className={isNarrow ? 'pb-3 ps-11' : 'pb-3 ps-14'}
       />
     </View>
   );

@@ -16,7 +16,7 @@ import {useChecklistItem} from '../hooks/useChecklistItem';
 import {logActivity} from '../logActions';
 import type {LogSheetProps} from '../types';
 
-const QUICK_PAGE_COUNTS = [1, 2, 5, 10, 20];
+const QUICK_PAGE_COUNTS = [1, 5, 10, 20];
 
 export function PagesSheet({activityType, date, onClose}: LogSheetProps) {
   const {t} = useTranslation();

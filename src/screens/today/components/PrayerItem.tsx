@@ -21,6 +21,7 @@ type Caption = {text: string; spokenText?: string; icon?: IconGlyph};
 function getCaption(
   {rule, totals: {coins}, pendingTotals, isComplete}: ChecklistItem,
   time: Date | undefined,
+  isNarrow: boolean,
 ): Caption {
   const awardText = i18n.t('today.awardedCoins', {coins});
   if (pendingTotals.logCount > 0) {
@@ -33,13 +34,13 @@ function getCaption(
   if (isComplete) {
     return {text: awardText};
   }
-  return time
-    ? {text: formatDate(time, 'time')}
-    : {
-        text: String(rule.coins),
-        spokenText: i18n.t('today.coinCount', {count: rule.coins}),
-        icon: Coin,
-      };
+  if (time) {
+    return {text: formatDate(time, 'time')};
+  }
+  const valueText = i18n.t('today.coinCount', {count: rule.coins});
+  return isNarrow
+    ? {text: String(rule.coins), spokenText: valueText, icon: Coin}
+    : {text: valueText};
 }
 
 type PrayerItemProps = ChecklistItemProps & {
@@ -60,7 +61,7 @@ export function PrayerItem({
   const isNarrow = useIsNarrowLayout();
   const item = useChecklistItem(activityType, date);
   const name = getActivityName(activityType);
-  const caption = getCaption(item, time);
+  const caption = getCaption(item, time, isNarrow);
   const captionColor = item.isComplete ? 'accentText' : 'muted';
   const labelParts = [name, caption.spokenText ?? caption.text];
   if (isNext) {

@@ -35,7 +35,7 @@ export function StreakHint({date, isToday}: StreakHintProps) {
   }
 
   return (
-    <View className="-my-1.5 min-h-8 flex-row items-center gap-3">
+    <View className="-my-1 min-h-8 flex-row items-center gap-3">
       <AppText
         variant={missingCount === 0 ? 'captionStrong' : 'caption'}
         color={missingCount === 0 ? 'accentText' : 'muted'}
