@@ -3,14 +3,14 @@ import {View} from 'react-native';
 import {HeroCard} from '../../../components/HeroCard';
 import {HeroCount} from '../../../components/HeroCount';
 import {IconDisc} from '../../../components/IconDisc';
-import {Danger, Edit2, UserAdd, UserTick} from '../../../constants/icons';
+import {Danger, Edit2, TickCircle, UserAdd} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import type {ImportReport} from '../../../services/roster';
 
 const groups = [
   {name: 'created', icon: UserAdd, color: discColors.mint},
   {name: 'updated', icon: Edit2, color: discColors.sky},
-  {name: 'unchanged', icon: UserTick, color: discColors.lavender},
+  {name: 'unchanged', icon: TickCircle, color: discColors.lavender},
   {name: 'skipped', icon: Danger, color: discColors.peach},
 ] as const;
 
