@@ -12,6 +12,8 @@ KeyT = TypeVar("KeyT", bound=Hashable)
 ValueT = TypeVar("ValueT")
 
 DEFAULT_MAX_AGE = timedelta(seconds=2)
+# A slow caller's `now` can precede a build. A greater difference means that the clock was set back.
+MAX_CALLER_LAG = timedelta(minutes=1)
 MAX_ENTRY_COUNT = 4096
 IDLE_ENTRY_TTL_SECONDS = 5
 
@@ -41,7 +43,7 @@ class SnapshotCache(Generic[KeyT, ValueT]):
         if entry.value is not None and entry.rebuild_lock.locked():
             return entry.value
         with entry.rebuild_lock:
-            if entry.value is None or abs(now - entry.built_at) >= max_age:
+            if entry.value is None or not -MAX_CALLER_LAG < now - entry.built_at < max_age:
                 entry.value = self._build(key, now)
                 entry.built_at = now
             return entry.value

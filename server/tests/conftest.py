@@ -12,7 +12,8 @@ from dev.environment import build_environment
 from dev.gunicorn_process import run_gunicorn
 from qandil.app import create_app
 from qandil.database import db
-from qandil.leaderboard.service import standings_cache
+from qandil.leaderboard.ranking_cache import ranking_cache
+from qandil.leaderboard.service import group_standings_cache
 from qandil.market.overview import market_rates_cache
 from tests import factories
 from tests.api_client import ApiClient
@@ -70,7 +71,8 @@ def session(request, app, clock):
 
 @pytest.fixture(autouse=True)
 def clear_snapshot_caches():
-    standings_cache.clear()
+    group_standings_cache.clear()
+    ranking_cache.clear()
     market_rates_cache.clear()
 
 

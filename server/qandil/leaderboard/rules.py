@@ -1,18 +1,22 @@
 """Shared ranks and the names that other institutions see."""
 
 from bisect import bisect_left
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from decimal import Decimal
+from typing import TypeVar
 
 BOARD_ROW_LIMIT = 100
+SCORE_DECIMALS = 4
+
+EntryT = TypeVar("EntryT")
 
 
-def compute_rank(descending_scores: Sequence[str], index: int) -> int:
-    """Return the rank of the score at `index`. Equal scores share a rank: 1, 2, 2, 4."""
-    score = Decimal(descending_scores[index])
-    if index == 0 or Decimal(descending_scores[index - 1]) > score:
-        return index + 1
-    return 1 + bisect_left(descending_scores, -score, hi=index, key=lambda other: -Decimal(other))
+def compute_rank(
+    entries: Sequence[EntryT], index: int, get_negated_score: Callable[[EntryT], int | Decimal]
+) -> int:
+    """Return the rank at `index` of `entries` in board order. Ties share a rank: 1, 2, 2, 4."""
+    negated_score = get_negated_score(entries[index])
+    return 1 + bisect_left(entries, negated_score, hi=index, key=get_negated_score)
 
 
 def shorten_name(display_name: str) -> str:

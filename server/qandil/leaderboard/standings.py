@@ -1,19 +1,19 @@
-"""Uncached standings, which do not depend on the viewer."""
+"""Uncached standings."""
 
-from collections.abc import Mapping
-from dataclasses import dataclass, field, replace
+from dataclasses import dataclass
 from datetime import datetime
-from itertools import count
+from decimal import Decimal
+from operator import neg
 from uuid import UUID
 
 from qandil.database import db
-from qandil.leaderboard.queries import select_group_rows, select_seasons, select_student_columns
-from qandil.leaderboard.rules import BOARD_ROW_LIMIT, compute_rank, shorten_name
+from qandil.leaderboard.queries import select_group_rows, select_seasons
+from qandil.leaderboard.ranking import StudentStandings
+from qandil.leaderboard.rules import BOARD_ROW_LIMIT, compute_rank
 from qandil.leaderboard.schemas import BoardRow, Scope, Segment
-from qandil.market.rules import get_closing_time
+from qandil.leaderboard.student_queries import load_ranking
+from qandil.market.service import get_season_rates
 from qandil.models import Season
-
-NO_ROW_LIMIT = 2**31 - 1
 
 
 @dataclass(frozen=True)
@@ -25,63 +25,43 @@ class BoardKey:
     school_id: UUID | None = None
 
 
-@dataclass(frozen=True)
-class Standings:
-    """`scores` and `index_by_id` cover everyone. For students, `rows` may hold only the first."""
+class GroupStandings:
+    """Clubs, schools or institutions in board order."""
 
-    rows: list[BoardRow]
-    scores: list[str]
-    index_by_id: dict[str, int]
-    # For each student row on a board of all institutions: its institution, and the row for others.
-    public_rows: list[tuple[str, BoardRow]] = field(default_factory=list)
+    def __init__(self, rows: list[BoardRow]) -> None:
+        self.rows = rows
+        self._rows_by_id = {row.id: row for row in rows}
+
+    def get_row(self, index: int) -> BoardRow:
+        return self.rows[index]
+
+    def find_row(self, row_id: str) -> BoardRow | None:
+        return self._rows_by_id.get(row_id)
+
+    def list_top_rows(self, _viewer_institution_id: str) -> list[BoardRow]:
+        return self.rows[:BOARD_ROW_LIMIT]
+
+
+Standings = StudentStandings | GroupStandings
 
 
 def list_standings(season: Season, segment: Segment, now: datetime) -> list[BoardRow]:
     """Return every row of one institution's `season`, in board order."""
+    if segment == Segment.STUDENTS:
+        standings = load_ranking({season.id: get_season_rates(season, now)}).standings[None]
+        return [standings.get_row(index) for index in range(len(standings.students))]
     key = BoardKey(segment, Scope.INSTITUTION, season.hijri_year, season.institution_id)
-    return load_standings(key, now, NO_ROW_LIMIT).rows
+    return load_group_standings(key).rows
 
 
-def load_standings(key: BoardKey, now: datetime, row_limit: int = BOARD_ROW_LIMIT) -> Standings:
-    seasons = db.session.execute(select_seasons(key.scope), vars(key)).all()
-    parameters = {
-        **vars(key),
-        "season_ids": [season.id for season in seasons],
-        "valuation_times": [
-            get_closing_time(season, season.time_zone, now) or now for season in seasons
-        ],
-        "row_limit": row_limit,
-    }
-    if key.segment == Segment.STUDENTS:
-        return load_student_standings(key, parameters)
-    return load_group_standings(key, parameters)
-
-
-def load_student_standings(key: BoardKey, parameters: Mapping[str, object]) -> Standings:
-    columns = db.session.connection().execute(select_student_columns(key.scope), parameters).one()
-    joined_ids, joined_scores, names, club_ids, institution_ids = columns
-    if joined_ids is None:
-        return Standings(rows=[], scores=[], index_by_id={})
-    ids, scores = joined_ids.split(), joined_scores.split()
-    rows = [
-        BoardRow(ids[index], index, compute_rank(scores, index), name, scores[index], club_id)
-        for index, (name, club_id) in enumerate(zip(names, club_ids, strict=True))
-    ]
-    standings = Standings(rows, scores, index_by_id=dict(zip(ids, count())))
-    if key.scope == Scope.ALL:
-        standings.public_rows.extend(
-            (institution_id, replace(row, name=shorten_name(row.name)))
-            for institution_id, row in zip(institution_ids, rows, strict=True)
-        )
-    return standings
-
-
-def load_group_standings(key: BoardKey, parameters: Mapping[str, object]) -> Standings:
+def load_group_standings(key: BoardKey) -> GroupStandings:
+    season_ids = db.session.scalars(select_seasons(key.scope), vars(key)).all()
     statement = select_group_rows(key.segment, key.scope)
-    groups = db.session.connection().execute(statement, parameters).mappings().all()
-    scores = [group["score"] for group in groups]
-    rows = [
-        BoardRow(index=index, rank=compute_rank(scores, index), **group)
-        for index, group in enumerate(groups)
-    ]
-    return Standings(rows, scores, index_by_id={row.id: row.index for row in rows})
+    groups = db.session.execute(statement, {**vars(key), "season_ids": season_ids}).mappings().all()
+    scores = [Decimal(group["score"]) for group in groups]
+    return GroupStandings(
+        [
+            BoardRow(index=index, rank=compute_rank(scores, index, neg), **group)
+            for index, group in enumerate(groups)
+        ]
+    )

@@ -15,7 +15,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from qandil.auth.callers import Caller, StudentCaller
 from qandil.database import db
 from qandil.leaderboard.schemas import BoardQuery, BoardRow, BoardSchema, BoardUpdateSchema
-from qandil.leaderboard.service import build_board, build_board_key, get_board, standings_cache
+from qandil.leaderboard.service import build_board, build_board_key, get_board, get_standings
 from qandil.leaderboard.standings import BoardKey
 from qandil.models import Profile
 
@@ -69,7 +69,7 @@ class LiveFeed:
             return
         self._disconnect_revoked(now)
         for key, viewers in self._group_by_board().items():
-            standings = standings_cache.get(key, now, MAX_PUBLISHED_SNAPSHOT_AGE)
+            standings = get_standings(key, now, MAX_PUBLISHED_SNAPSHOT_AGE)
             for connection, subscription in viewers:
                 board = build_board(standings, connection.caller, key.segment)
                 # The socket may have subscribed again since it was grouped.

@@ -1,12 +1,15 @@
+from decimal import Decimal
+from operator import neg
+
 import pytest
 
 from qandil.leaderboard.rules import compute_rank, shorten_name
 
 
 def test_equal_scores_share_a_rank_and_the_next_rank_is_skipped():
-    scores = ["10.0000", "9.5000", "9.5000", "0.0000"]
+    scores = [Decimal(score) for score in ["10.0000", "9.5000", "9.5000", "0.0000"]]
 
-    assert [compute_rank(scores, index) for index in range(4)] == [1, 2, 2, 4]
+    assert [compute_rank(scores, index, neg) for index in range(4)] == [1, 2, 2, 4]
 
 
 @pytest.mark.parametrize(
