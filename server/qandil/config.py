@@ -55,7 +55,8 @@ def load_config(variables: Mapping[str, str]) -> dict[str, object]:
             "pool_size": environment.DATABASE_POOL_SIZE,
             "max_overflow": 0,
             "pool_timeout": 10,
-            "connect_args": {"connect_timeout": 5},
+            # Without lock_timeout, a lock held by an unreachable host would exhaust the pool.
+            "connect_args": {"connect_timeout": 5, "options": "-c lock_timeout=10s"},
             # Keeps hashes and personal data out of logged exceptions.
             "hide_parameters": True,
         },

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
+from functools import cached_property
 from uuid import UUID
 
 from qandil.activity_types.catalog import Catalog
@@ -45,7 +46,7 @@ class Ledger:
         result.undo_reject_reason = undo_reject_reason
         return result
 
-    @property
+    @cached_property
     def is_season_final(self) -> bool:
         return is_season_final(
             self.student.season, get_local_date(self.student.time_zone, self.now)
