@@ -7,12 +7,13 @@ export function listLabelledColumns(
   columnWidth: number,
   labelWidth: number,
 ): number[] {
-  const hasSpace = (columnDistance: number) =>
-    columnDistance * columnWidth >= labelWidth;
-  const interval = LABEL_INTERVALS.find(hasSpace) ?? MAX_LABEL_INTERVAL;
+  const interval =
+    LABEL_INTERVALS.find(candidate => candidate * columnWidth >= labelWidth) ??
+    MAX_LABEL_INTERVAL;
   const multiples = Array.from(
     {length: Math.floor(columnCount / interval)},
     (_, index) => (index + 1) * interval,
   );
-  return hasSpace(interval - 1) ? [1, ...multiples] : multiples;
+  // The label "1" is narrow, so it fits unless the next column has a label too.
+  return interval > 2 ? [1, ...multiples] : multiples;
 }

@@ -8,6 +8,7 @@ import {Tag} from '../../../components/Tag';
 import {getClub} from '../../../constants/clubs';
 import {ArrowRight2, ClipboardText, Clock} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useDraftCount} from '../../../hooks/useScoreDrafts';
 import type {Assessment} from '../../../services/assessments';
 import {describeAssessment} from '../describeAssessment';
@@ -19,6 +20,7 @@ type AssessmentCardProps = {assessment: Assessment; onPress: () => void};
 
 export function AssessmentCard({assessment, onPress}: AssessmentCardProps) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const unsavedCount =
     useDraftCount(assessment.id, 'queued') +
     useDraftCount(assessment.id, 'failed');
@@ -32,7 +34,7 @@ export function AssessmentCard({assessment, onPress}: AssessmentCardProps) {
       className="active:opacity-70">
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
-          <IconDisc icon={icon} backgroundColor={color} />
+          {!isNarrow && <IconDisc icon={icon} backgroundColor={color} />}
           <View className="flex-1">
             <AppText variant="heading">{assessment.title}</AppText>
             <AppText variant="caption" color="muted">

@@ -12,8 +12,8 @@ import {useScoreCell} from '../hooks/useScoreCell';
 import {SaveStatusIcon} from './SaveStatusIcon';
 import {ScoreInput} from './ScoreInput';
 
-/** With less width for the name, at a font scale of 1, Retry moves under it. */
-const NAME_MIN_WIDTH = 60;
+/** With less width for the name, at a font scale of 1, the controls move under it. */
+const NAME_MIN_WIDTH = 80;
 
 type ScoreRowProps = InputFocus & {
   assessment: Assessment;
@@ -35,6 +35,7 @@ export const ScoreRow = memo(function ScoreRowContent({
     assessment,
     row.id,
   );
+  const nameStyle = {flexBasis: NAME_MIN_WIDTH * fontScale};
   const {maxScore} = assessment;
   const {displayName: name, className} = row;
   const canRetry =
@@ -44,10 +45,10 @@ export const ScoreRow = memo(function ScoreRowContent({
     ? t(`assessments.grid.${errorKey}`, {maxScore})
     : undefined;
   return (
-    <View className="min-h-16 flex-row items-center gap-2.5 py-2">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-end gap-2.5 py-2">
       {!isNarrow && <Avatar name={name} clubId={row.clubId} />}
-      <View className="flex-1 flex-row flex-wrap items-center">
-        <View className="grow" style={{flexBasis: NAME_MIN_WIDTH * fontScale}}>
+      <View className="grow flex-row flex-wrap items-center" style={nameStyle}>
+        <View className="grow" style={nameStyle}>
           <AppText variant="label">{name}</AppText>
           {errorMessage ? (
             <AppText
@@ -79,30 +80,32 @@ export const ScoreRow = memo(function ScoreRowContent({
           />
         )}
       </View>
-      {!canRetry && (
-        // A fixed width, so that a change of status never wraps the name differently.
-        <View className="w-[18px]">
-          {draft?.status === 'queued' && <SaveStatusIcon status="pending" />}
-          {!draft && row.score !== null && <SaveStatusIcon status="saved" />}
-        </View>
-      )}
-      <ScoreInput
-        // The list recycles rows. A new input for each student keeps text and focus from carrying over.
-        key={row.id}
-        ref={input => {
-          inputs.set(row.id, input);
-          return () => {
-            inputs.delete(row.id);
-          };
-        }}
-        label={t('assessments.grid.scoreLabel', {name, maxScore})}
-        draftText={draft?.text}
-        savedScore={row.score}
-        errorMessage={errorMessage}
-        onChangeText={changeText}
-        onCommit={commitText}
-        onNext={() => focusRow(index + 1)}
-      />
+      <View className="flex-row items-center gap-2.5">
+        {!canRetry && (
+          // A fixed width, so that a change of status never wraps the name differently.
+          <View className="w-[18px]">
+            {draft?.status === 'queued' && <SaveStatusIcon status="pending" />}
+            {!draft && row.score !== null && <SaveStatusIcon status="saved" />}
+          </View>
+        )}
+        <ScoreInput
+          // The list recycles rows. A new input for each student keeps text and focus from carrying over.
+          key={row.id}
+          ref={input => {
+            inputs.set(row.id, input);
+            return () => {
+              inputs.delete(row.id);
+            };
+          }}
+          label={t('assessments.grid.scoreLabel', {name, maxScore})}
+          draftText={draft?.text}
+          savedScore={row.score}
+          errorMessage={errorMessage}
+          onChangeText={changeText}
+          onCommit={commitText}
+          onNext={() => focusRow(index + 1)}
+        />
+      </View>
       {!isNarrow && (
         <AppText aria-hidden variant="caption" color="muted">
           {t('assessments.grid.outOf', {maxScore})}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
 import {fixedColors} from '../../../constants/theme';
@@ -6,6 +6,7 @@ import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
 const SIZE = 96;
 const NARROW_SIZE = 72;
+const MAX_SCALE = 1.75;
 const STROKE_WIDTH = 10;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -20,7 +21,8 @@ const circleProps = {
 
 export function PercentageRing({percentage}: {percentage: number}) {
   const isNarrow = useIsNarrowLayout();
-  const size = isNarrow ? NARROW_SIZE : SIZE;
+  const {fontScale} = useWindowDimensions();
+  const size = (isNarrow ? NARROW_SIZE : SIZE) * Math.min(fontScale, MAX_SCALE);
   return (
     <View
       className="items-center justify-center"
@@ -49,7 +51,7 @@ export function PercentageRing({percentage}: {percentage: number}) {
       <AppText
         variant={isNarrow ? 'heading' : 'title'}
         color="white"
-        maxFontSizeMultiplier={1.25}>{`${percentage}%`}</AppText>
+        maxFontSizeMultiplier={MAX_SCALE}>{`${percentage}%`}</AppText>
     </View>
   );
 }

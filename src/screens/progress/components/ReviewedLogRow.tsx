@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {LogEntryRow} from '../../../components/LogEntryRow';
@@ -9,6 +10,9 @@ import {getActivityName} from '../../../i18n/activities';
 import {formatDate} from '../../../i18n/dates';
 import type {ReviewedLog} from '../../../services/review';
 
+/** From this text size on, the button moves under the details. */
+const STACKED_FONT_SCALE = 1.5;
+
 type ReviewedLogRowProps = {
   log: ReviewedLog;
   onVoid?: (log: ReviewedLog) => void;
@@ -18,24 +22,23 @@ export function ReviewedLogRow({log, onVoid}: ReviewedLogRowProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const activity = getActivityName({code: log.typeCode, label: log.typeLabel});
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const voidButton = onVoid && log.syncState === 'synced' && (
+    <Button
+      isCompact
+      variant="text"
+      label={t('progress.void.action')}
+      accessibilityLabel={t('progress.void.actionLabel', {activity})}
+      isDisabled={!isOnline}
+      onPress={() => onVoid(log)}
+      className="-mx-2.5"
+    />
+  );
   return (
     <LogEntryRow
       log={log}
       typeLabel={log.typeLabel}
-      trailing={
-        onVoid &&
-        log.syncState === 'synced' && (
-          <Button
-            isCompact
-            variant="text"
-            label={t('progress.void.action')}
-            accessibilityLabel={t('progress.void.actionLabel', {activity})}
-            isDisabled={!isOnline}
-            onPress={() => onVoid(log)}
-            className="-mx-2"
-          />
-        )
-      }>
+      trailing={!isStacked && voidButton}>
       {log.lateDayCount !== null && (
         <Tag
           tone="warning"
@@ -51,6 +54,7 @@ export function ReviewedLogRow({log, onVoid}: ReviewedLogRowProps) {
           })}
         </AppText>
       )}
+      {isStacked && voidButton}
     </LogEntryRow>
   );
 }
