@@ -57,7 +57,7 @@ export function AssessmentForm({assessment}: {assessment?: Assessment}) {
       {!isOnline && (
         <Banner icon={CloudCross} message={t('common.changesNeedConnection')} />
       )}
-      <Card>
+      <Card className="gap-1">
         <FormTextField
           control={control}
           name="title"
