@@ -17,7 +17,8 @@ test("the admin's coordinates give a student prayer reminders", async ({
   const adminPhone = await openPhone();
   await adminPhone.signIn(institution.adminEmail);
   await adminPhone.pressButton('Settings');
-  await adminPhone.pressButton('Add location');
+  await adminPhone.pressButton(/^Schools/);
+  await adminPhone.pressButton(/^Prayer times/);
   await adminPhone.page.getByLabel('Coordinates').fill('11.05, 76.07');
   await adminPhone.pressButton('Save prayer times');
   await expect(adminPhone.page.getByText('Prayer times saved')).toBeVisible();
