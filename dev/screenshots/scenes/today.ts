@@ -66,6 +66,12 @@ defineScreenScenes('today', {login: 'student', apiPath: '/sync/state'});
 
 defineScene('today-empty', {login: 'newStudent', height: FULL_HEIGHT});
 
+defineScene('today-offlineWithoutData', {
+  login: 'student',
+  prepare: ({stallRequests}) => stallRequests('/sync/state'),
+  open: ({goOffline}) => goOffline(),
+});
+
 defineScene('today-wrongClock', {
   login: 'student',
   prepare: ({page}) => page.clock.setSystemTime(Date.now() - 2 * 86_400_000),

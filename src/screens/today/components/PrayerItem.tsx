@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
@@ -15,6 +15,8 @@ import {useChecklistItem} from '../hooks/useChecklistItem';
 import type {ChecklistItemProps} from '../types';
 import {StatusDisc} from './StatusDisc';
 import {UndoButton} from './UndoButton';
+
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 type Caption = {text: string; spokenText?: string; icon?: IconGlyph};
 
@@ -58,6 +60,7 @@ export function PrayerItem({
   isNext,
 }: PrayerItemProps) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const isNarrow = useIsNarrowLayout();
   const item = useChecklistItem(activityType, date);
   const name = getActivityName(activityType);
@@ -68,7 +71,12 @@ export function PrayerItem({
     labelParts.push(t('today.nextPrayer'));
   }
   return (
-    <View className="min-w-[20%] grow">
+    <View
+      className={
+        fontScale > MAX_SINGLE_ROW_FONT_SCALE
+          ? 'min-w-[33%]'
+          : 'min-w-[19%] grow'
+      }>
       <Pressable
         role="button"
         aria-label={labelParts.join(', ')}
