@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {QueryContent} from '../../components/QueryContent';
@@ -9,6 +10,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {Tag} from '../../components/Tag';
 import {Flash} from '../../constants/icons';
+import {FIXED_BAR_FONT_SCALE} from '../../constants/typography';
 import {
   countPodiumRows,
   isScopeAllowed,
@@ -43,6 +45,20 @@ export function LeaderboardScreen() {
   const podiumRowCount = countPodiumRows(rows);
   const ownId = board?.ownRow?.id;
 
+  // With large text the control scrolls, because in the header it would leave no room for rows.
+  const hasLargeText = useWindowDimensions().fontScale > FIXED_BAR_FONT_SCALE;
+  const segmentControl = (
+    <SegmentedControl
+      surface={hasLargeText ? 'page' : 'card'}
+      options={segments.map(value => ({
+        value,
+        label: t(`leaderboard.segments.${value}`),
+      }))}
+      value={segment}
+      onChange={setSegment}
+    />
+  );
+
   return (
     <Screen>
       <ScreenHeader
@@ -57,15 +73,7 @@ export function LeaderboardScreen() {
             <Tag tone="accent" icon={Flash} label={t('leaderboard.live')} />
           )
         }>
-        <SegmentedControl
-          surface="card"
-          options={segments.map(value => ({
-            value,
-            label: t(`leaderboard.segments.${value}`),
-          }))}
-          value={segment}
-          onChange={setSegment}
-        />
+        {!hasLargeText && segmentControl}
       </ScreenHeader>
       <BoardList
         key={segment}
@@ -74,6 +82,7 @@ export function LeaderboardScreen() {
         ownId={ownId}
         coveredHeight={pinnedRowHeight}
         onRefresh={refreshBoard}>
+        {hasLargeText && segmentControl}
         <ChipRow>
           {scopes.map(value => (
             <Chip

@@ -48,7 +48,7 @@ export const PinnedRow = memo(function PinnedRowView({
         className="rounded-3xl bg-accent pe-[17px] ps-[13px]"
         style={shadows.floating}>
         <RowContent
-          isOnAccent
+          isPinned
           rank={row.rank}
           avatar={
             <RowAvatar

@@ -1,6 +1,10 @@
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {
+  FIXED_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+} from '../../../constants/typography';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
 /** With less room for the name, the score wraps to its own line. */
@@ -13,7 +17,7 @@ type RowContentProps = {
   detail: string;
   score: string;
   accessibilityLabel: string;
-  isOnAccent?: boolean;
+  isPinned?: boolean;
 };
 
 export function RowContent({
@@ -23,35 +27,50 @@ export function RowContent({
   detail,
   score,
   accessibilityLabel,
-  isOnAccent = false,
+  isPinned = false,
 }: RowContentProps) {
   const {fontScale} = useWindowDimensions();
   const isNarrow = useIsNarrowLayout();
-  const color = isOnAccent ? 'ink' : 'foreground';
+  const maxFontScale = isPinned ? FIXED_BAR_FONT_SCALE : MAX_FONT_SCALE;
+  const color = isPinned ? 'ink' : 'foreground';
   return (
     <View
       accessible
       aria-label={accessibilityLabel}
       className="min-h-[60px] flex-row items-center gap-2.5 py-2">
-      <AppText variant="label" color={color} className="min-w-6 text-center">
+      <AppText
+        maxFontSizeMultiplier={maxFontScale}
+        variant="label"
+        color={color}
+        className="min-w-6 text-center">
         {rank}
       </AppText>
       {!isNarrow && avatar}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <View
           className="shrink grow"
-          style={{flexBasis: MIN_NAME_WIDTH * fontScale}}>
-          <AppText variant="label" color={color} numberOfLines={2}>
+          style={{
+            flexBasis: MIN_NAME_WIDTH * Math.min(fontScale, maxFontScale),
+          }}>
+          <AppText
+            maxFontSizeMultiplier={maxFontScale}
+            variant="label"
+            color={color}
+            numberOfLines={2}>
             {name}
           </AppText>
           <AppText
+            maxFontSizeMultiplier={maxFontScale}
             variant="caption"
-            color={isOnAccent ? 'ink' : 'muted'}
-            numberOfLines={isOnAccent ? 2 : 1}>
+            color={isPinned ? 'ink' : 'muted'}
+            numberOfLines={isPinned ? 2 : 1}>
             {detail}
           </AppText>
         </View>
-        <AppText variant="label" color={color}>
+        <AppText
+          maxFontSizeMultiplier={maxFontScale}
+          variant="label"
+          color={color}>
           {score}
         </AppText>
       </View>

@@ -51,7 +51,7 @@ export function AmountInput({
         className="min-h-5 px-4 pt-0.5">
         {errorText}
       </AppText>
-      <View className="flex-row flex-wrap gap-x-1">
+      <View className="flex-row flex-wrap gap-1">
         {listAmountPresets(limits).map(({kind, amount, isAllowed}) => (
           <Chip
             key={`${kind}-${amount}`}
