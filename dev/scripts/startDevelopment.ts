@@ -1,5 +1,6 @@
 /** Prepares the development database, then runs every process until Ctrl-C or until one exits. */
 import {spawnSync} from 'node:child_process';
+import {PassThrough} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
 import concurrently from 'concurrently';
 import {serverDirectory} from '../tooling/paths';
@@ -48,9 +49,15 @@ function startProcesses() {
     },
     {name: 'preview', command: 'npm run --silent preview'},
   ];
+
+  // Output ends at Ctrl-C, because a gevent worker prints a traceback when it is interrupted.
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
+  process.once('SIGINT', () => outputStream.unpipe());
+
   return concurrently(
     [...serverCommands, ...appCommands].map(command => ({...command, env})),
-    {killOthersOn: ['success', 'failure'], prefixColors: 'auto'},
+    {killOthersOn: ['success', 'failure'], prefixColors: 'auto', outputStream},
   ).result;
 }
 
