@@ -9,7 +9,7 @@ import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
-import {Lock, SearchNormal1} from '../../constants/icons';
+import {Global, Lock} from '../../constants/icons';
 import {getSeasonPhase} from '../../domain/season';
 import {
   formatUtcOffset,
@@ -18,7 +18,6 @@ import {
   type TimeZone,
 } from '../../domain/timeZones';
 import {useInstitution, useTimeZones} from '../../hooks/useInstitution';
-import {useScrollReset} from '../../hooks/useScrollReset';
 import {TimeZoneSheet} from './components/TimeZoneSheet';
 
 function getDeviceTimeZone(): string {
@@ -32,11 +31,14 @@ export function TimeZoneScreen() {
   const [deviceTimeZone] = useState(getDeviceTimeZone);
   const [search, setSearch] = useState('');
   const [candidate, setCandidate] = useState<TimeZone | null>(null);
-  const listRef = useScrollReset<TimeZone>(search);
   const currentName = institution?.timeZone ?? '';
   const isLocked =
     institution &&
     getSeasonPhase(institution.season, institution.today) === 'after';
+  const matches = searchTimeZones(timeZones.data ?? [], search, [
+    currentName,
+    deviceTimeZone,
+  ]);
 
   function renderTimeZone(timeZone: TimeZone) {
     const {name, country, utcOffsetMinutes} = timeZone;
@@ -61,18 +63,19 @@ export function TimeZoneScreen() {
         hasBackButton
         title={t('settings.timeZone.title')}
         subtitle={t('settings.timeZone.subtitle')}>
-        <SearchField
-          placeholder={t('settings.timeZone.search')}
-          value={search}
-          onChange={setSearch}
-        />
+        {!isLocked && (
+          <SearchField
+            placeholder={t('settings.timeZone.search')}
+            value={search}
+            onChange={setSearch}
+          />
+        )}
       </ScreenHeader>
       <CardList
-        ref={listRef}
-        items={searchTimeZones(timeZones.data ?? [], search, [
-          currentName,
-          deviceTimeZone,
-        ])}
+        key={search}
+        items={
+          isLocked ? matches.filter(({name}) => name === currentName) : matches
+        }
         getKey={timeZone => timeZone.name}
         renderRow={renderTimeZone}
         header={
@@ -92,7 +95,7 @@ export function TimeZoneScreen() {
             {() => (
               <EmptyState
                 isCompact
-                badge={SearchNormal1}
+                badge={Global}
                 title={t('settings.timeZone.noMatchesTitle')}
                 message={t('settings.timeZone.noMatchesMessage')}
               />

@@ -10,10 +10,8 @@ import {SearchField} from '../../components/SearchField';
 import {StudentRow} from '../../components/StudentRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useSchools} from '../../hooks/useSchools';
-import {useScrollReset} from '../../hooks/useScrollReset';
 import {useStudentList} from '../../hooks/useStudents';
 import {getClubName} from '../../i18n/clubs';
-import type {Student} from '../../services/students';
 import {NoMatchesState, NoStudentsState} from './components/EmptyStates';
 import {
   hasFilter,
@@ -30,7 +28,6 @@ export function StudentsScreen() {
   const search = useDebouncedValue(searchText.trim());
   const students = useStudentList({...filters, search});
   const schools = useSchools();
-  const listRef = useScrollReset<Student>(search);
   const isFiltered =
     search !== '' || hasFilter(filters) || students.isPlaceholderData;
   const hasNoStudents = !isFiltered && students.data?.length === 0;
@@ -52,6 +49,8 @@ export function StudentsScreen() {
         )}
       </StudentsHeader>
       <CardList
+        // Each search gets a new list, which starts at its first row.
+        key={search}
         items={students.data ?? []}
         getKey={student => student.id}
         renderRow={student => (
@@ -93,7 +92,6 @@ export function StudentsScreen() {
         }
         pagedQuery={students}
         onRefresh={() => Promise.all([students.refetch(), schools.refetch()])}
-        ref={listRef}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
-import {Add, Import, SearchNormal1} from '../../../constants/icons';
+import {Add, Import, Profile2User} from '../../../constants/icons';
 
 export function NoStudentsState() {
   const {t} = useTranslation();
@@ -31,7 +31,7 @@ export function NoMatchesState({onShowAll}: {onShowAll: () => void}) {
   return (
     <EmptyState
       isCompact
-      badge={SearchNormal1}
+      badge={Profile2User}
       title={t('students.noMatches.title')}
       message={t('students.noMatches.message')}>
       <Button
