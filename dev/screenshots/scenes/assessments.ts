@@ -3,6 +3,7 @@ import type {SceneContext} from '../support/createSceneContext';
 import {defineScene, defineScreenScenes} from '../support/scenes';
 
 const SAVE_PATH = /^\/scores\/.+\/.+/;
+const LONG_NAME = 'Abdurrahman Muhammad Al-Husseini Siddiqi';
 const EMPTY_PAGE = {items: [], nextCursor: null};
 
 function openList({openTab}: SceneContext) {
@@ -22,6 +23,18 @@ async function openNewForm(context: SceneContext) {
 async function openEditForm(context: SceneContext) {
   await openGrid(context);
   await context.pressButton(context.t('assessments.edit'));
+}
+
+/** Uses unknown ids, so that a save that escapes when the page closes changes no demo data. */
+function replaceRows({editResponses}: SceneContext) {
+  return editResponses<ResponseBody<'GET /scores'>>('/scores', page => ({
+    ...page,
+    items: page.items.map((row, index) => ({
+      ...row,
+      id: `unknown-${index}`,
+      displayName: index === 0 ? LONG_NAME : row.displayName,
+    })),
+  }));
 }
 
 async function submitScores({page}: SceneContext, texts: string[]) {
@@ -83,16 +96,9 @@ defineButtonScene('score-grid-unscored', openGrid, t =>
 );
 defineScene('score-grid-row-errors', {
   login: 'admin',
-  prepare: async ({failRequests, editResponses}) => {
-    await failRequests(SAVE_PATH);
-    await editResponses<ResponseBody<'GET /scores'>>('/scores', page => ({
-      ...page,
-      items: page.items.map((row, index) =>
-        index === 0
-          ? {...row, displayName: 'Abdurrahman Muhammad Al-Husseini Siddiqi'}
-          : row,
-      ),
-    }));
+  prepare: async context => {
+    await replaceRows(context);
+    await context.failRequests(SAVE_PATH);
   },
   open: async context => {
     await openGrid(context);
@@ -102,7 +108,10 @@ defineScene('score-grid-row-errors', {
 defineScene('score-grid-saving', {
   login: 'admin',
   isLoading: true,
-  prepare: ({stallRequests}) => stallRequests(SAVE_PATH),
+  prepare: async context => {
+    await replaceRows(context);
+    await context.stallRequests(SAVE_PATH);
+  },
   open: async context => {
     await openGrid(context);
     await submitScores(context, ['7', '8']);

@@ -37,6 +37,8 @@ export function ProgressScreen() {
   const progress = progressQuery.data;
   const day = progress?.participation?.ramadanDay;
   const isFiltered = Boolean(filters.schoolId ?? filters.className);
+  const canFilter =
+    !progressQuery.isLoadingError && progress?.activeStudentCount !== 0;
 
   function describeLastLog(date: string | null) {
     if (!progress || date === null) {
@@ -84,7 +86,7 @@ export function ProgressScreen() {
         header={
           <>
             <CachedDataBanner query={progressQuery} />
-            {(isFiltered || progress?.activeStudentCount !== 0) && (
+            {(isFiltered || canFilter) && (
               <ChipRow>
                 <Chip
                   label={t('common.all')}
