@@ -8,6 +8,7 @@ import {Clock, Coin} from '../../../constants/icons';
 import {getAwardRule} from '../../../domain/activityType';
 import type {LocalDate} from '../../../domain/localDate';
 import {getScheduledChange} from '../../../domain/scheduledChange';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {getActivityName} from '../../../i18n/activities';
 import type {Schemas} from '../../../services/apiTypes';
 import {ActivityTypeSheet} from './ActivityTypeSheet';
@@ -20,6 +21,7 @@ type ActivityTypeRowProps = {
 
 export function ActivityTypeRow({activityType, today}: ActivityTypeRowProps) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const [openSheet, setOpenSheet] = useState<'edit' | 'retirement' | null>(
     null,
   );
@@ -38,7 +40,10 @@ export function ActivityTypeRow({activityType, today}: ActivityTypeRowProps) {
         leading={<ActivityIcon typeCode={activityType.code} size={40} />}
         title={name}
         subtitle={limit}
-        trailing={<Tag tone="accent" icon={Coin} label={String(coins)} />}
+        value={isNarrow ? formatCoins(coins) : undefined}
+        trailing={
+          !isNarrow && <Tag tone="accent" icon={Coin} label={String(coins)} />
+        }
         accessibilityLabel={`${name}, ${limit}, ${formatCoins(coins)}`}
         onPress={() =>
           setOpenSheet(activityType.retiredFrom ? 'retirement' : 'edit')

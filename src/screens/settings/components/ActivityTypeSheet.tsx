@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormTextField';
-import {Archive, Coin} from '../../../constants/icons';
+import {Coin} from '../../../constants/icons';
 import {useUpdateActivityType} from '../../../hooks/useActivityTypes';
 import {getActivityName} from '../../../i18n/activities';
 import type {Schemas} from '../../../services/apiTypes';
@@ -57,7 +57,6 @@ export function ActivityTypeSheet({
         isCustom && (
           <Button
             variant="destructive"
-            icon={Archive}
             label={t('settings.activityTypes.retire')}
             isDisabled={update.isPending}
             onPress={onRetire}

@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {FormTextField} from '../../../components/FormTextField';
 import {Coin, Refresh} from '../../../constants/icons';
 import {useCreateActivityType} from '../../../hooks/useActivityTypes';
@@ -46,28 +45,22 @@ export function NewActivityTypeSheet({onClose}: {onClose: () => void}) {
         placeholder={t('settings.activityTypes.labelPlaceholder')}
         maxLength={MAX_ACTIVITY_LABEL_LENGTH}
       />
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <FormTextField
-            control={control}
-            name="coins"
-            label={t('settings.activityTypes.coins')}
-            icon={Coin}
-            inputMode="numeric"
-            selectTextOnFocus
-          />
-        </View>
-        <View className="flex-1">
-          <FormTextField
-            control={control}
-            name="maxPerDay"
-            label={t('settings.activityTypes.maxPerDay')}
-            icon={Refresh}
-            inputMode="numeric"
-            selectTextOnFocus
-          />
-        </View>
-      </View>
+      <FormTextField
+        control={control}
+        name="coins"
+        label={t('settings.activityTypes.coins')}
+        icon={Coin}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <FormTextField
+        control={control}
+        name="maxPerDay"
+        label={t('settings.activityTypes.maxPerDay')}
+        icon={Refresh}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
     </FormSheet>
   );
 }

@@ -71,6 +71,8 @@ function IssuedPasswordSheet({
         <View className="rounded-2xl bg-ink/40 px-2 py-4">
           <AppText
             selectable
+            // A wrapped password reads as two words.
+            allowFontScaling={false}
             variant="display"
             color="gold"
             className="text-center tracking-[1px]">
