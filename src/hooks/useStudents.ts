@@ -32,8 +32,7 @@ type StudentPages = InfiniteData<ResponseBody<'GET /students'>>;
 /** `hasLogs` is missing while the student is known only from a list. */
 export type CachedStudent = Student & {hasLogs?: boolean};
 
-export const studentKeys = {
-  all: ['students'],
+const studentKeys = {
   lists: ['students', 'list'],
   list: (query: StudentListQuery) => ['students', 'list', query],
   detail: (studentId: string) => ['students', 'detail', studentId],
