@@ -56,7 +56,7 @@ export function RowContent({
             maxFontSizeMultiplier={maxFontScale}
             variant="label"
             color={color}
-            numberOfLines={2}>
+            numberOfLines={isPinned ? 2 : undefined}>
             {name}
           </AppText>
           <AppText

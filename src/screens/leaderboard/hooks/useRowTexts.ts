@@ -6,7 +6,9 @@ import type {Schemas} from '../../../services/apiTypes';
 export function useRowTexts(row: Schemas['BoardRow'], segment: Segment) {
   const {t} = useTranslation();
   const clubName = row.clubId ? getClubName(row.clubId) : '';
-  const name = segment === 'clubs' ? clubName : row.name;
+  // The Arabic text isolates the name's direction, or "Amina R." would show as ".Amina R".
+  const name =
+    segment === 'clubs' ? clubName : t('leaderboard.name', {name: row.name});
   const score = formatScore(row.score);
   const members = row.memberCount
     ? t('leaderboard.members', {count: row.memberCount})
