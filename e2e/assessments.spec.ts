@@ -83,6 +83,7 @@ test('a score typed offline is saved after a restart', async ({
   await page.getByRole('img', {name: 'Waiting to save'}).waitFor();
 
   await phone.launchApp();
+  await page.getByRole('tab', {name: 'Assessments'}).waitFor();
   await phone.setOffline(false);
 
   await expect
