@@ -1,12 +1,15 @@
 import {clsx} from 'clsx';
 import type {PropsWithChildren} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Lantern} from '../assets/Lantern';
 import {NightSky} from '../assets/NightSky';
 import type {IconGlyph} from '../constants/icons';
 import {discColors} from '../constants/theme';
 import {AppText} from './AppText';
 import {IconDisc} from './IconDisc';
+
+/** Below this height, the full illustration would push the buttons off the screen. */
+const SHORT_SCREEN_HEIGHT = 750;
 
 type EmptyStateProps = PropsWithChildren<{
   title: string;
@@ -25,12 +28,14 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps) {
-  const size = isCompact ? 96 : 168;
+  const isSmall =
+    useWindowDimensions().height < SHORT_SCREEN_HEIGHT || isCompact;
+  const size = isSmall ? 96 : 168;
   return (
     <View
       className={clsx(
         'items-center',
-        isCompact ? 'gap-3 py-4' : 'gap-5 pb-4 pt-14',
+        isSmall ? 'gap-3 py-4' : 'gap-5 pb-4 pt-14',
       )}>
       <View>
         <View

@@ -9,7 +9,7 @@ import {FIXED_BAR_FONT_SCALE} from '../constants/typography';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
-/** A longer title, such as a full name, uses a smaller size to fit two lines. */
+/** A longer title, such as a full name, uses a smaller size. */
 const LONG_TITLE_LENGTH = 24;
 
 type ScreenHeaderProps = PropsWithChildren<{
@@ -54,7 +54,7 @@ export function ScreenHeader({
           <AppText
             role="heading"
             variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
             {title}
           </AppText>

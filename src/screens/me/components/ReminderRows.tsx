@@ -1,13 +1,19 @@
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
 import {RowGroup} from '../../../components/RowGroup';
 import {Notification, SunFog} from '../../../constants/icons';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
+import {usePrayerTimes} from '../../../hooks/usePrayerTimes';
 import {useSession} from '../../../hooks/useSession';
+import {useToday} from '../../../hooks/useToday';
 import {
   updateReminderSettings,
   useReminderSettings,
 } from '../../../store/reminderSettingsStore';
-import {useStudentStore} from '../../../store/studentStore';
+import {
+  selectPrayerSettings,
+  useStudentStore,
+} from '../../../store/studentStore';
 import {InexactAlarmBanner} from './InexactAlarmBanner';
 import {ReminderRow} from './ReminderRow';
 import {ReminderTimeButton} from './ReminderTimeButton';
@@ -19,6 +25,8 @@ export function ReminderRows() {
   const lacksCoordinates = useStudentStore(
     ({snapshot}) => snapshot?.prayerSettings === null,
   );
+  const hasCoordinates = useStudentStore(selectPrayerSettings) !== null;
+  const {times} = usePrayerTimes(useToday());
   const isNarrowLayout = useIsNarrowLayout();
   const timeButton = (
     <ReminderTimeButton
@@ -44,6 +52,9 @@ export function ReminderRows() {
           }
         />
       </RowGroup>
+      {hasCoordinates && !times && (
+        <Banner tone="info" message={t('reminders.noTimesToday')} />
+      )}
       {(settings.dailyReminder || settings.prayerReminders) && (
         <InexactAlarmBanner />
       )}

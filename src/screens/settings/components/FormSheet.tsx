@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import type {Control, FieldValues} from 'react-hook-form';
+import {useFormState, type Control, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -11,13 +11,13 @@ type FormSheetProps<Values extends FieldValues, Output> = PropsWithChildren<{
   message?: string;
   control: Control<Values, unknown, Output>;
   isSaving: boolean;
-  /** Shown under the Save button. */
+  /** Shown under the Save button until the form is edited. */
   footer?: ReactNode;
   onSave: () => void;
   onClose: () => void;
 }>;
 
-/** A short form in a sheet. `children` are its fields. */
+/** A short form in a sheet. `children` are its fields. Once edited, only its buttons close it. */
 export function FormSheet<Values extends FieldValues, Output>({
   control,
   isSaving,
@@ -27,12 +27,22 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...sheetProps
 }: FormSheetProps<Values, Output>) {
   const {t} = useTranslation();
+  const {isDirty} = useFormState({control});
   return (
-    <Sheet isDismissible={!isSaving} {...sheetProps}>
+    <Sheet isDismissible={!isSaving && !isDirty} {...sheetProps}>
       <View className="gap-1.5">{children}</View>
       <FormErrorBanner control={control} />
       <Button label={t('common.save')} isLoading={isSaving} onPress={onSave} />
-      {footer}
+      {isDirty ? (
+        <Button
+          variant="tonal"
+          label={t('common.cancel')}
+          isDisabled={isSaving}
+          onPress={sheetProps.onClose}
+        />
+      ) : (
+        footer
+      )}
     </Sheet>
   );
 }
