@@ -7,6 +7,7 @@ import {createContext, useEffect, useRef, type PropsWithChildren} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBack} from '../hooks/useAndroidBack';
+import {registerOpenSheet} from '../store/sheetStore';
 import {AppText} from './AppText';
 import {
   DismissingBackdrop,
@@ -55,6 +56,7 @@ export function Sheet({
   }
 
   useAndroidBack(requestClose);
+  useEffect(registerOpenSheet, []);
 
   useEffect(() => {
     const modal = modalRef.current;

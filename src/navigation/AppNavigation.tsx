@@ -1,6 +1,6 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {QueryProvider} from '../components/QueryProvider';
+import {SheetHost} from '../components/SheetHost';
 import {SessionContext} from '../hooks/useSession';
 import {useTheme} from '../hooks/useTheme';
 import {SignInScreen} from '../screens/signIn/SignInScreen';
@@ -27,9 +27,9 @@ export function AppNavigation() {
         <NavigationContainer
           direction={isRtl ? 'rtl' : 'ltr'}
           theme={navigationTheme}>
-          <BottomSheetModalProvider>
+          <SheetHost>
             <Content />
-          </BottomSheetModalProvider>
+          </SheetHost>
         </NavigationContainer>
       </QueryProvider>
     </SessionContext>
