@@ -11,7 +11,7 @@ interface Mail {
 }
 
 /** Runs `sendMail` and returns the message to `email` that the SMTP sink stores as a result. */
-export async function receiveMail(
+async function receiveMail(
   email: string,
   sendMail: () => Promise<unknown>,
 ): Promise<Mail> {

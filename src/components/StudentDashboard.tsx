@@ -10,6 +10,7 @@ import type {AssessmentScore, Wallet} from '../domain/studentData';
 import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {AppText} from './AppText';
 import {HeroCard} from './HeroCard';
+import {HeroFigure} from './HeroFigure';
 import {Icon} from './Icon';
 import {ScoreList} from './ScoreList';
 import {SeasonHeadline, type SeasonHeadlineProps} from './SeasonHeadline';
@@ -92,18 +93,12 @@ export function StudentDashboard({
             isSingleRow ? 'justify-between gap-x-1.5' : 'flex-wrap gap-y-2',
           )}>
           {statistics.map(({label, value}) => (
-            <View
+            <HeroFigure
               key={label}
-              accessible
-              aria-label={`${label}: ${value}`}
-              className={isSingleRow ? 'shrink' : 'min-w-[50%] pe-2'}>
-              <AppText variant="heading" color="white">
-                {value}
-              </AppText>
-              <AppText variant="caption" color="heroMuted">
-                {label}
-              </AppText>
-            </View>
+              label={label}
+              value={value}
+              className={isSingleRow ? 'shrink' : 'min-w-[50%] pe-2'}
+            />
           ))}
         </View>
       </HeroCard>

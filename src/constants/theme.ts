@@ -76,7 +76,6 @@ export const discColors = {
   grey: '#d4d5d6',
 } as const;
 
-export const PAGE_GUTTER = 20;
 export const TAB_BAR_HEIGHT = 66;
 export const TAB_BAR_INSET = 18;
 

@@ -9,7 +9,7 @@ import {
 import {listSeasonDates, type SeasonDates} from './season';
 
 /** notifee documents a limit of 50 triggers on Android and 64 on iOS. */
-export const MAX_SCHEDULED_REMINDERS = 50;
+const MAX_SCHEDULED_REMINDERS = 50;
 
 export interface ReminderSettings {
   dailyReminder: boolean;

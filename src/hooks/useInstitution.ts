@@ -8,7 +8,7 @@ import {
 } from '../services/institution';
 import {useInvalidateAll} from './useInvalidateAll';
 
-export const institutionKeys = {
+const institutionKeys = {
   all: ['institution'],
   timeZones: ['timeZones'],
 } as const;

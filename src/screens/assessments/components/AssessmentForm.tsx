@@ -5,7 +5,7 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {DateField} from '../../../components/DateField';
-import {ErrorBanner} from '../../../components/ErrorBanner';
+import {FormErrorBanner} from '../../../components/FormErrorBanner';
 import {FormScrollView} from '../../../components/FormScrollView';
 import {FormTextField} from '../../../components/FormTextField';
 import {IconDisc} from '../../../components/IconDisc';
@@ -23,7 +23,7 @@ export function AssessmentForm({assessment}: {assessment?: Assessment}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const {control, submitForm, isSaving, hasChanges, formError} =
+  const {control, submitForm, isSaving, hasChanges} =
     useAssessmentForm(assessment);
   const club = useController({control, name: 'clubId'});
   const date = useController({control, name: 'date'});
@@ -36,7 +36,7 @@ export function AssessmentForm({assessment}: {assessment?: Assessment}) {
     <FormScrollView
       footer={
         <>
-          <ErrorBanner error={formError} />
+          <FormErrorBanner control={control} />
           <Button
             label={t(assessment ? 'common.save' : 'assessments.form.create')}
             isDisabled={!isOnline}

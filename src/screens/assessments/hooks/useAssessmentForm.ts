@@ -4,18 +4,9 @@ import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {toLocalDate} from '../../../domain/localDate';
 import {useSaveAssessment} from '../../../hooks/useAssessments';
-import {translateError} from '../../../i18n/errors';
-import {ApiError} from '../../../services/ApiError';
 import type {Assessment} from '../../../services/assessments';
 import {assessmentSchema} from '../../../validation/assessment';
-
-function findRefusedField(error: Error | null) {
-  return assessmentSchema
-    .keyof()
-    .options.find(
-      name => error instanceof ApiError && name in error.fieldErrors,
-    );
-}
+import {setServerError} from '../../../validation/serverErrors';
 
 /** Edits `assessment` and goes back, or creates an assessment and opens its grid. */
 export function useAssessmentForm(assessment: Assessment | undefined) {
@@ -49,20 +40,15 @@ export function useAssessmentForm(assessment: Assessment | undefined) {
     }
   }, [isNew, navigation, savedId]);
 
-  function showFieldError(error: Error) {
-    const fieldName = findRefusedField(error);
-    if (fieldName) {
-      setError(fieldName, {message: translateError(error)});
-    }
-  }
-
   return {
     control,
     submitForm: handleSubmit(fields =>
-      mutation.mutate(fields, {onError: showFieldError}),
+      mutation.mutate(fields, {
+        onError: error =>
+          setServerError(setError, error, assessmentSchema.keyof().options),
+      }),
     ),
     isSaving: mutation.isPending,
     hasChanges: isDirty && !savedId,
-    formError: findRefusedField(mutation.error) ? null : mutation.error,
   };
 }

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Lantern} from '../../../assets/Lantern';
 import {AppText} from '../../../components/AppText';
 import {HeroCard} from '../../../components/HeroCard';
+import {HeroFigure} from '../../../components/HeroFigure';
 import {
   SeasonHeadline,
   type SeasonHeadlineProps,
@@ -25,7 +26,7 @@ export function SeasonCard({season, today, tag}: SeasonCardProps) {
     {label: t('settings.season.eid'), dayOffset: season.dayCount},
   ];
   return (
-    <HeroCard starCount={12} className="gap-3 px-[18px] pb-[18px]">
+    <HeroCard starCount={8} className="gap-3 px-[18px] pb-[18px]">
       <View className="flex-row">
         <View accessible aria-live="polite" className="flex-1 pt-[18px]">
           <SeasonHeadline
@@ -47,17 +48,14 @@ export function SeasonCard({season, today, tag}: SeasonCardProps) {
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 border-t border-white/20 pt-3">
         {keyDates.map(({label, dayOffset}) => (
-          <View key={label} accessible>
-            <AppText variant="heading" color="white">
-              {formatDate(
-                addCalendarDays(season.startDate, dayOffset),
-                'dayMonth',
-              )}
-            </AppText>
-            <AppText variant="caption" color="heroMuted">
-              {label}
-            </AppText>
-          </View>
+          <HeroFigure
+            key={label}
+            label={label}
+            value={formatDate(
+              addCalendarDays(season.startDate, dayOffset),
+              'dayMonth',
+            )}
+          />
         ))}
       </View>
     </HeroCard>
