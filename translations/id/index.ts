@@ -1,5 +1,6 @@
 import assessments from './assessments.json';
 import common from './common.json';
+import errors from './errors.json';
 import leaderboard from './leaderboard.json';
 import market from './market.json';
 import me from './me.json';
@@ -17,6 +18,7 @@ import today from './today.json';
 export const id = {
   assessments,
   common,
+  errors,
   leaderboard,
   market,
   me,
@@ -30,16 +32,4 @@ export const id = {
   signIn,
   students,
   today,
-  errors: {
-    ...assessments.errors,
-    ...common.errors,
-    ...market.errors,
-    ...me.errors,
-    ...progress.errors,
-    ...roster.errors,
-    ...seasons.errors,
-    ...settings.errors,
-    ...signIn.errors,
-    ...students.errors,
-  },
 };
