@@ -3,9 +3,9 @@ import {isValid} from 'date-fns/isValid';
 import {parse} from 'date-fns/parse';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../src/components/Button';
-import {Sheet} from '../../src/components/Sheet';
-import {TextField} from '../../src/components/TextField';
+import {Button} from '../../src/components/base/Button';
+import {Sheet} from '../../src/components/sheets/Sheet';
+import {TextField} from '../../src/components/fields/TextField';
 import type {DateTimePickerProps} from '../../src/platform/DateTimePicker';
 
 const patterns = {date: 'yyyy-MM-dd', time: 'HH:mm'};

@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {QueryProvider} from '../components/QueryProvider';
-import {SheetHost} from '../components/SheetHost';
+import {QueryProvider} from '../components/providers/QueryProvider';
+import {SheetHost} from '../components/providers/SheetHost';
 import {SessionContext} from '../hooks/useSession';
 import {useTheme} from '../hooks/useTheme';
 import {SignInScreen} from '../screens/signIn/SignInScreen';

@@ -5,8 +5,8 @@ import Animated, {
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {AppText} from '../components/AppText';
-import {Icon} from '../components/Icon';
+import {AppText} from '../components/base/AppText';
+import {Icon} from '../components/base/Icon';
 import {
   Chart2,
   ClipboardText,

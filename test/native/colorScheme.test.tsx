@@ -1,6 +1,6 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
-import {ThemeProvider} from '../../src/components/ThemeProvider';
+import {ThemeProvider} from '../../src/components/providers/ThemeProvider';
 import {schemeColors} from '../../src/constants/theme';
 import {setAppearance} from '../../src/store/settingsStore';
 

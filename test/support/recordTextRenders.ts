@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {AppText} from '../../src/components/AppText';
+import {AppText} from '../../src/components/base/AppText';
 
 /** Returns the content of each AppText that rendered during `action`, as shown by new props. */
 export async function recordTextRenders(action: () => Promise<unknown>) {

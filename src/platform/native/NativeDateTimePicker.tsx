@@ -4,8 +4,8 @@ import SystemPicker, {
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Sheet} from '../../components/Sheet';
+import {Button} from '../../components/base/Button';
+import {Sheet} from '../../components/sheets/Sheet';
 import {useTheme} from '../../hooks/useTheme';
 import type {DateTimePicker, DateTimePickerProps} from '../DateTimePicker';
 

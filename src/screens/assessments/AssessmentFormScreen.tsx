@@ -1,8 +1,8 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {useAssessment} from '../../hooks/useAssessments';
 import type {ScreenProps} from '../../types/navigation';
 import {AssessmentForm} from './components/AssessmentForm';

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {EmptyState} from '../../components/states/EmptyState';
+import {IconButton} from '../../components/base/IconButton';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {Edit2, Trash} from '../../constants/icons';
 import {useAssessment} from '../../hooks/useAssessments';
 import type {ScreenProps} from '../../types/navigation';

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {Chip} from '../../components/Chip';
-import {ChipRow} from '../../components/ChipRow';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {SegmentedControl} from '../../components/SegmentedControl';
-import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
-import {Tag} from '../../components/Tag';
+import {Chip} from '../../components/base/Chip';
+import {ChipRow} from '../../components/base/ChipRow';
+import {QueryContent} from '../../components/states/QueryContent';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {SegmentedControl} from '../../components/base/SegmentedControl';
+import {SkeletonBlock, SkeletonRows} from '../../components/states/Skeleton';
+import {Tag} from '../../components/base/Tag';
 import {Flash} from '../../constants/icons';
 import {FIXED_BAR_FONT_SCALE} from '../../constants/typography';
 import {

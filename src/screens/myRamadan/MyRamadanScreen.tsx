@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {addCalendarDays} from '../../domain/localDate';
 import {formatDate} from '../../i18n/dates';
 import {selectSeason, useStudentStore} from '../../store/studentStore';
 import {requestSync} from '../../sync/studentSync';
-import {FirstSyncState} from '../today/components/FirstSyncState';
+import {FirstSyncState} from '../../components/states/FirstSyncState';
 import {SeasonRecord} from './components/SeasonRecord';
 
 export function MyRamadanScreen() {

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {CachedDataBanner} from '../../components/CachedDataBanner';
-import {FormScrollView} from '../../components/FormScrollView';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
+import {CachedDataBanner} from '../../components/states/CachedDataBanner';
+import {FormScrollView} from '../../components/layout/FormScrollView';
+import {QueryContent} from '../../components/states/QueryContent';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {SkeletonBlock, SkeletonRows} from '../../components/states/Skeleton';
 import {usePrayerSettings} from '../../hooks/usePrayerSettings';
 import type {ScreenProps} from '../../types/navigation';
 import {PrayerSettingsForm} from './components/PrayerSettingsForm';

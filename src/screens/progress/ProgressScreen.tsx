@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CachedDataBanner} from '../../components/CachedDataBanner';
-import {CardList} from '../../components/CardList';
-import {Chip} from '../../components/Chip';
-import {ChipRow} from '../../components/ChipRow';
-import {ExportResultsButton} from '../../components/ExportResultsButton';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {SettingsButton} from '../../components/SettingsButton';
-import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
-import {StudentRow} from '../../components/StudentRow';
+import {CachedDataBanner} from '../../components/states/CachedDataBanner';
+import {CardList} from '../../components/lists/CardList';
+import {Chip} from '../../components/base/Chip';
+import {ChipRow} from '../../components/base/ChipRow';
+import {ExportResultsButton} from '../../components/admin/ExportResultsButton';
+import {QueryContent} from '../../components/states/QueryContent';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {SettingsButton} from '../../components/admin/SettingsButton';
+import {SkeletonBlock, SkeletonRows} from '../../components/states/Skeleton';
+import {StudentRow} from '../../components/admin/StudentRow';
 import {getRamadanDay} from '../../domain/season';
 import {
   useInactiveStudents,
@@ -23,7 +23,7 @@ import {formatDate} from '../../i18n/dates';
 import type {InactivePeriod, ProgressFilters} from '../../services/progress';
 import {ProgressEmptyState} from './components/ProgressEmptyState';
 import {ProgressOverview} from './components/ProgressOverview';
-import {SchoolClassChips} from './components/SchoolClassChips';
+import {SchoolClassChips} from '../../components/admin/SchoolClassChips';
 
 export function ProgressScreen() {
   const {t} = useTranslation();

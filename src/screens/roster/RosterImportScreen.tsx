@@ -1,9 +1,9 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {ProgressBar} from '../../components/base/ProgressBar';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {useImportRoster, type RosterDraft} from '../../hooks/useRoster';
 import type {ImportReport} from '../../services/roster';
 import {DoneStep} from './components/DoneStep';

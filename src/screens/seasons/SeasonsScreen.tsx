@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {CachedDataBanner} from '../../components/CachedDataBanner';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScreenScrollView} from '../../components/ScreenScrollView';
-import {SectionHeader} from '../../components/SectionHeader';
-import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
+import {CachedDataBanner} from '../../components/states/CachedDataBanner';
+import {QueryContent} from '../../components/states/QueryContent';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
+import {SectionHeader} from '../../components/base/SectionHeader';
+import {SkeletonBlock, SkeletonRows} from '../../components/states/Skeleton';
 import {useSeasons} from '../../hooks/useSeasons';
 import {CurrentSeasonCard} from './components/CurrentSeasonCard';
 import {EarlierSeasons} from './components/EarlierSeasons';

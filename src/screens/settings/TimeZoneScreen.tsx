@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
-import {CachedDataBanner} from '../../components/CachedDataBanner';
-import {CardList} from '../../components/CardList';
-import {EmptyState} from '../../components/EmptyState';
-import {OptionRow} from '../../components/OptionRow';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {SearchField} from '../../components/SearchField';
+import {Banner} from '../../components/base/Banner';
+import {CachedDataBanner} from '../../components/states/CachedDataBanner';
+import {CardList} from '../../components/lists/CardList';
+import {EmptyState} from '../../components/states/EmptyState';
+import {OptionRow} from '../../components/lists/OptionRow';
+import {QueryContent} from '../../components/states/QueryContent';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {SearchField} from '../../components/fields/SearchField';
 import {Global, Lock} from '../../constants/icons';
 import {getSeasonPhase} from '../../domain/season';
 import {

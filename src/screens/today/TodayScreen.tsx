@@ -1,5 +1,5 @@
-import {Screen} from '../../components/Screen';
-import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {getSeasonPhase} from '../../domain/season';
 import {useToday} from '../../hooks/useToday';
 import {selectSeason, useStudentStore} from '../../store/studentStore';
@@ -7,7 +7,7 @@ import {requestSync} from '../../sync/studentSync';
 import {MyRamadanCard} from '../myRamadan/components/MyRamadanCard';
 import {ActivitySection} from './components/ActivitySection';
 import {EidSummary} from './components/EidSummary';
-import {FirstSyncState} from './components/FirstSyncState';
+import {FirstSyncState} from '../../components/states/FirstSyncState';
 import {RejectionsBanner} from './components/RejectionsBanner';
 import {SyncBanner} from './components/SyncBanner';
 import {TodayDashboard} from './components/TodayDashboard';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {IconDisc} from '../../../components/IconDisc';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {Icon} from '../../../components/base/Icon';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {Tag} from '../../../components/base/Tag';
 import {getClub} from '../../../constants/clubs';
 import {ArrowRight2, ClipboardText, Clock} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useDeleteAssessment} from '../../../hooks/useAssessments';
 import type {Assessment} from '../../../services/assessments';
 

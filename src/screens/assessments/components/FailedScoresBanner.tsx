@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/base/Banner';
 import {Danger} from '../../../constants/icons';
 import {useDraftCount} from '../../../hooks/useScoreDrafts';
 import {queueFailedDrafts} from '../../../store/scoreDraftStore';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components/Icon';
+import {Icon} from '../../../components/base/Icon';
 import {Clock, TickCircle} from '../../../constants/icons';
 
 const statusIcons = {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
+import {Chip} from '../../../components/base/Chip';
+import {ChipRow} from '../../../components/base/ChipRow';
 import type {ScoreFilters} from '../../../services/scores';
-import {SchoolClassChips} from '../../progress/components/SchoolClassChips';
+import {SchoolClassChips} from '../../../components/admin/SchoolClassChips';
 
 type ScoreFilterChipsProps = {
   clubId: number | null;

@@ -6,7 +6,7 @@ import {
   useWindowDimensions,
   type TextInput,
 } from 'react-native';
-import {AppTextInput} from '../../../components/AppTextInput';
+import {AppTextInput} from '../../../components/fields/AppTextInput';
 import {useTheme} from '../../../hooks/useTheme';
 
 /** Longer than a pause between two digits, so that the "2" of "21" is not saved. */

@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Avatar} from '../../../components/Avatar';
-import {Button} from '../../../components/Button';
+import {AppText} from '../../../components/base/AppText';
+import {Avatar} from '../../../components/base/Avatar';
+import {Button} from '../../../components/base/Button';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import type {Schemas} from '../../../services/apiTypes';
 import type {Assessment} from '../../../services/assessments';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {ProgressBar} from '../../../components/ProgressBar';
-import {SkeletonBlock} from '../../../components/Skeleton';
+import {AppText} from '../../../components/base/AppText';
+import {ProgressBar} from '../../../components/base/ProgressBar';
+import {SkeletonBlock} from '../../../components/states/Skeleton';
 import {FIXED_BAR_FONT_SCALE} from '../../../constants/typography';
 import {useScoreSummaries} from '../../../hooks/useScores';
 

@@ -1,7 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {CachedDataBanner} from '../../../components/CachedDataBanner';
+import {Banner} from '../../../components/base/Banner';
+import {CachedDataBanner} from '../../../components/states/CachedDataBanner';
 import {Clock} from '../../../constants/icons';
 import type {FeedStatus} from '../../../hooks/useLiveBoard';
 import {formatTimestamp} from '../../../i18n/dates';

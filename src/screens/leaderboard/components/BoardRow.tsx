@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Divider} from '../../../components/Divider';
+import {Divider} from '../../../components/base/Divider';
 import type {Segment} from '../../../domain/boards';
 import type {Schemas} from '../../../services/apiTypes';
 import {useRowTexts} from '../hooks/useRowTexts';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Animated, {LinearTransition} from 'react-native-reanimated';
-import {EmptyState} from '../../../components/EmptyState';
-import {HeroCard} from '../../../components/HeroCard';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {HeroCard} from '../../../components/base/HeroCard';
 import type {Segment} from '../../../domain/boards';
 import type {Schemas} from '../../../services/apiTypes';
 import {EmptyPodiumColumn, PodiumColumn} from './PodiumColumn';

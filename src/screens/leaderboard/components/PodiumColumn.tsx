@@ -1,8 +1,8 @@
 import {clsx} from 'clsx';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
+import {AppText} from '../../../components/base/AppText';
+import {Icon} from '../../../components/base/Icon';
 import {Crown} from '../../../constants/icons';
 import {FIXED_BAR_FONT_SCALE} from '../../../constants/typography';
 import type {Segment} from '../../../domain/boards';

@@ -1,5 +1,5 @@
-import {Avatar} from '../../../components/Avatar';
-import {IconDisc} from '../../../components/IconDisc';
+import {Avatar} from '../../../components/base/Avatar';
+import {IconDisc} from '../../../components/base/IconDisc';
 import {getClub} from '../../../constants/clubs';
 import {Bank, Teacher} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';

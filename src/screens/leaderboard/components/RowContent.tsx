@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {
   FIXED_BAR_FONT_SCALE,
   MAX_FONT_SCALE,

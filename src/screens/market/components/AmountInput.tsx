@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AmountPanel} from '../../../components/AmountPanel';
-import {AppText} from '../../../components/AppText';
-import {AppTextInput} from '../../../components/AppTextInput';
-import {Chip} from '../../../components/Chip';
+import {AmountPanel} from '../../../components/coins/AmountPanel';
+import {AppText} from '../../../components/base/AppText';
+import {AppTextInput} from '../../../components/fields/AppTextInput';
+import {Chip} from '../../../components/base/Chip';
 import {listAmountPresets} from '../../../domain/exchangeAmount';
 import type {ExchangeFormState} from '../hooks/useExchangeForm';
 

@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {FIXED_BAR_FONT_SCALE} from '../../../constants/typography';
 import {listRateAxisLabels, listTimeAxisValues} from '../../../domain/rates';
 import {formatDate} from '../../../i18n/dates';

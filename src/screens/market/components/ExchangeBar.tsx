@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
+import {AppText} from '../../../components/base/AppText';
+import {Button} from '../../../components/base/Button';
 import {ArrowSwapHorizontal} from '../../../constants/icons';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {Schemas} from '../../../services/apiTypes';

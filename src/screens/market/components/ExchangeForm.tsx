@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AmountPanel} from '../../../components/AmountPanel';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
+import {AmountPanel} from '../../../components/coins/AmountPanel';
+import {AppText} from '../../../components/base/AppText';
+import {Button} from '../../../components/base/Button';
+import {Skeleton, SkeletonBlock} from '../../../components/states/Skeleton';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {Schemas} from '../../../services/apiTypes';
 import type {ExchangeFormState} from '../hooks/useExchangeForm';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {ErrorBanner} from '../../../components/ErrorBanner';
+import {Banner} from '../../../components/base/Banner';
+import {ErrorBanner} from '../../../components/states/ErrorBanner';
 import {CloudCross, Danger, Timer1} from '../../../constants/icons';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {ExchangeFormState} from '../hooks/useExchangeForm';

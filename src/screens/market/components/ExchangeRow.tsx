@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {CoinIcon} from '../../../components/CoinIcon';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {CoinIcon} from '../../../components/coins/CoinIcon';
+import {Tag} from '../../../components/base/Tag';
 import {getClub} from '../../../constants/clubs';
 import {formatDate} from '../../../i18n/dates';
 import type {Schemas} from '../../../services/apiTypes';

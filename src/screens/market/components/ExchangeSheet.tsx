@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {Sheet} from '../../../components/Sheet';
+import {Button} from '../../../components/base/Button';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {Sheet} from '../../../components/sheets/Sheet';
 import type {AmountLimits} from '../../../domain/exchangeAmount';
 import type {Schemas} from '../../../services/apiTypes';
 import {useExchangeForm} from '../hooks/useExchangeForm';

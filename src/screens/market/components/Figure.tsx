@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 
 export function Figure({label, value}: {label: string; value: string}) {
   return (

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {CachedDataBanner} from '../../../components/CachedDataBanner';
+import {Banner} from '../../../components/base/Banner';
+import {CachedDataBanner} from '../../../components/states/CachedDataBanner';
 import {CloudCross, Moon} from '../../../constants/icons';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {useMarketRates} from '../../../hooks/useMarketRates';

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {CoinIcon} from '../../../components/CoinIcon';
-import {HeroCard} from '../../../components/HeroCard';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {CoinIcon} from '../../../components/coins/CoinIcon';
+import {HeroCard} from '../../../components/base/HeroCard';
+import {Tag} from '../../../components/base/Tag';
 import {getClubName} from '../../../i18n/clubs';
 import type {Schemas} from '../../../services/apiTypes';
 import {CoinLink} from './CoinLink';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Tag} from '../../../components/Tag';
+import {Tag} from '../../../components/base/Tag';
 import {Timer1} from '../../../constants/icons';
 import {useClock} from '../../../hooks/useClock';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {getRateChange, type RateTick} from '../../../domain/rates';
 import {useTheme} from '../../../hooks/useTheme';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {ProgressBar} from '../../../components/ProgressBar';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {ProgressBar} from '../../../components/base/ProgressBar';
 import {getTrend} from '../../../domain/rates';
 import type {Schemas} from '../../../services/apiTypes';
 

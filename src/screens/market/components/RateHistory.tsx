@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type AccessibilityActionEvent} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {formatTimestamp} from '../../../i18n/dates';
 import type {Schemas} from '../../../services/apiTypes';
 import {ChartAxes} from './ChartAxes';

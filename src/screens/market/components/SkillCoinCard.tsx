@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {CoinIcon} from '../../../components/CoinIcon';
-import {HeroCard} from '../../../components/HeroCard';
+import {AppText} from '../../../components/base/AppText';
+import {CoinIcon} from '../../../components/coins/CoinIcon';
+import {HeroCard} from '../../../components/base/HeroCard';
 import {FIXED_BAR_FONT_SCALE} from '../../../constants/typography';
 import {selectWallet, useStudentStore} from '../../../store/studentStore';
 

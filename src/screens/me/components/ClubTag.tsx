@@ -1,4 +1,4 @@
-import {Tag} from '../../../components/Tag';
+import {Tag} from '../../../components/base/Tag';
 import {useSession} from '../../../hooks/useSession';
 import {getClubName} from '../../../i18n/clubs';
 

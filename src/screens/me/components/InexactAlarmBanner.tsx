@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/base/Banner';
 import {Timer1} from '../../../constants/icons';
 import {useDependencies} from '../../../hooks/useDependencies';
 import {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar';
-import {ScreenHeader} from '../../../components/ScreenHeader';
+import {Avatar} from '../../../components/base/Avatar';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {useSession} from '../../../hooks/useSession';
 import {ClubTag} from './ClubTag';
 

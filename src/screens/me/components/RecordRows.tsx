@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {Calendar, Coin} from '../../../constants/icons';
 import {selectCountedLogs, useStudentStore} from '../../../store/studentStore';
 

@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../../components/ListRow';
-import {Toggle} from '../../../components/Toggle';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Toggle} from '../../../components/base/Toggle';
 import type {IconGlyph} from '../../../constants/icons';
 import {useDependencies} from '../../../hooks/useDependencies';
 import {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {RowGroup} from '../../../components/RowGroup';
+import {Banner} from '../../../components/base/Banner';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {Notification, SunFog} from '../../../constants/icons';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {usePrayerTimes} from '../../../hooks/usePrayerTimes';

@@ -3,8 +3,8 @@ import {parse} from 'date-fns/parse';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
-import {ListRow} from '../../../components/ListRow';
-import {Tag} from '../../../components/Tag';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Tag} from '../../../components/base/Tag';
 import {Clock} from '../../../constants/icons';
 import {useDependencies} from '../../../hooks/useDependencies';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {ListRow} from '../../../components/ListRow';
+import {Banner} from '../../../components/base/Banner';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {ListRow} from '../../../components/lists/ListRow';
 import {CloudCross, LogoutCurve} from '../../../constants/icons';
 import {signOut} from '../../../store/accountStore';
 import {

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIcon} from '../../../components/ActivityIcon';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {ActivityIcon} from '../../../components/activities/ActivityIcon';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {SectionHeader} from '../../../components/base/SectionHeader';
 import {sumLogs, type CountedLog} from '../../../domain/monthRecord';
 import {getActivityName} from '../../../i18n/activities';
 import {

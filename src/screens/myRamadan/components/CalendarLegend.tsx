@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {DayStatusMark} from './DayStatusMark';
 import {dayTones} from './dayTones';
 

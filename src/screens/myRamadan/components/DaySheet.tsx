@@ -1,11 +1,11 @@
 import {compareAsc} from 'date-fns/compareAsc';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {LogEntryRow} from '../../../components/LogEntryRow';
-import {RowGroup} from '../../../components/RowGroup';
-import {Sheet} from '../../../components/Sheet';
-import {Tag} from '../../../components/Tag';
+import {Button} from '../../../components/base/Button';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {LogEntryRow} from '../../../components/activities/LogEntryRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {Sheet} from '../../../components/sheets/Sheet';
+import {Tag} from '../../../components/base/Tag';
 import {isCountedLog} from '../../../domain/activityLog';
 import type {DayRecord} from '../../../domain/monthRecord';
 import {useOpenDay} from '../../../hooks/useOpenDay';

@@ -1,4 +1,4 @@
-import {Icon} from '../../../components/Icon';
+import {Icon} from '../../../components/base/Icon';
 import {Flash, Minus} from '../../../constants/icons';
 import type {ColorName} from '../../../constants/theme';
 import type {DayStatus} from '../../../domain/monthRecord';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {HeroCard} from '../../../components/HeroCard';
-import {Icon} from '../../../components/Icon';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {HeroCard} from '../../../components/base/HeroCard';
+import {Icon} from '../../../components/base/Icon';
+import {SectionHeader} from '../../../components/base/SectionHeader';
 import {Moon} from '../../../constants/icons';
 import {
   FIRST_OF_LAST_TEN_NIGHTS,

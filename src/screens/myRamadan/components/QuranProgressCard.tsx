@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {ActivityIcon} from '../../../components/ActivityIcon';
-import {ProgressBar} from '../../../components/ProgressBar';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {ActivityIcon} from '../../../components/activities/ActivityIcon';
+import {ProgressBar} from '../../../components/base/ProgressBar';
+import {Tag} from '../../../components/base/Tag';
 import {Flag, TickCircle} from '../../../constants/icons';
 import {
   QURAN_PAGE_COUNT,

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShallow} from 'zustand/react/shallow';
-import {Banner} from '../../../components/Banner';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
-import {ScoreList} from '../../../components/ScoreList';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {Banner} from '../../../components/base/Banner';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {ScoreList} from '../../../components/dashboard/ScoreList';
+import {SectionHeader} from '../../../components/base/SectionHeader';
 import {ClipboardText, CloudCross} from '../../../constants/icons';
 import {listDayRecords, type DayRecord} from '../../../domain/monthRecord';
 import {calculateQuranProgress} from '../../../domain/quranProgress';

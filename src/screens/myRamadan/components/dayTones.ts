@@ -1,4 +1,4 @@
-import {tones} from '../../../components/tones';
+import {tones} from '../../../components/base/tones';
 
 /** The background and text colour of each day status. */
 export const dayTones = {

@@ -1,8 +1,8 @@
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FormTextField} from '../../../components/FormTextField';
-import {SelectField} from '../../../components/SelectField';
+import {FormTextField} from '../../../components/fields/FormTextField';
+import {SelectField} from '../../../components/fields/SelectField';
 import {Calculator, CloudSunny, Location} from '../../../constants/icons';
 import {
   ASR_RULES,

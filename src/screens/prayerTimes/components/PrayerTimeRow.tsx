@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActivityIcon} from '../../../components/ActivityIcon';
-import {AppText} from '../../../components/AppText';
-import {IconButton} from '../../../components/IconButton';
+import {ActivityIcon} from '../../../components/activities/ActivityIcon';
+import {AppText} from '../../../components/base/AppText';
+import {IconButton} from '../../../components/base/IconButton';
 import {Add, Minus} from '../../../constants/icons';
 import {MAX_ADJUSTMENT_MINUTES, type Prayer} from '../../../domain/prayerTimes';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
-import {Banner} from '../../../components/Banner';
-import {RowGroup} from '../../../components/RowGroup';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {AppText} from '../../../components/base/AppText';
+import {Banner} from '../../../components/base/Banner';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {SectionHeader} from '../../../components/base/SectionHeader';
 import {
   areTimesPlausible,
   countDaysWithoutTimes,

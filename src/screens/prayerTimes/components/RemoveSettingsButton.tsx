@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Button} from '../../../components/base/Button';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useDeletePrayerSettings} from '../../../hooks/usePrayerSettings';
 import type {Schemas} from '../../../services/apiTypes';

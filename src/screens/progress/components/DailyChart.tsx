@@ -5,7 +5,7 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {MAX_FONT_SCALE} from '../../../constants/typography';
 import {listLabelledColumns} from '../../../domain/barChart';
 import {useTheme} from '../../../hooks/useTheme';

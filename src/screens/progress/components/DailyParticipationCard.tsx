@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {SectionHeader} from '../../../components/base/SectionHeader';
 import type {Progress} from '../../../services/progress';
 import {DailyChart} from './DailyChart';
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {RowGroup} from '../../../components/RowGroup';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {Icon} from '../../../components/base/Icon';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {Tag} from '../../../components/base/Tag';
 import {ArrowDown2, ArrowUp2, Clock} from '../../../constants/icons';
 import {formatDate} from '../../../i18n/dates';
 import type {ReviewedLog} from '../../../services/review';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {HeroCard} from '../../../components/HeroCard';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {HeroCard} from '../../../components/base/HeroCard';
+import {Tag} from '../../../components/base/Tag';
 import {Cup} from '../../../constants/icons';
 import type {Progress} from '../../../services/progress';
 import {PercentageRing} from './PercentageRing';

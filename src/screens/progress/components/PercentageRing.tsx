@@ -1,6 +1,6 @@
 import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {fixedColors} from '../../../constants/theme';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 

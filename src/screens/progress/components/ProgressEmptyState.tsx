@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
+import {Card} from '../../../components/base/Card';
+import {EmptyState} from '../../../components/states/EmptyState';
 import {Calendar, SearchNormal1} from '../../../constants/icons';
 import {getSeasonPhase} from '../../../domain/season';
 import {formatDate} from '../../../i18n/dates';

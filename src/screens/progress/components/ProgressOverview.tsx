@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {SectionHeader} from '../../../components/SectionHeader';
-import {SegmentedControl} from '../../../components/SegmentedControl';
+import {SectionHeader} from '../../../components/base/SectionHeader';
+import {SegmentedControl} from '../../../components/base/SegmentedControl';
 import type {InactivePeriod, Progress} from '../../../services/progress';
 import {DailyParticipationCard} from './DailyParticipationCard';
 import {ParticipationCard} from './ParticipationCard';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {getClub} from '../../../constants/clubs';
 import {Buildings, Sms} from '../../../constants/icons';
 import {getClubName} from '../../../i18n/clubs';

@@ -1,10 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {FormTextField} from '../../../components/FormTextField';
-import {LogEntryRow} from '../../../components/LogEntryRow';
+import {Banner} from '../../../components/base/Banner';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {FormTextField} from '../../../components/fields/FormTextField';
+import {LogEntryRow} from '../../../components/activities/LogEntryRow';
 import {useVoidLog} from '../../../hooks/useReview';
 import {formatDate} from '../../../i18n/dates';
 import type {ReviewedLog} from '../../../services/review';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RowGroup} from '../../../components/RowGroup';
-import {SelectRow} from '../../../components/SelectRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {SelectRow} from '../../../components/lists/SelectRow';
 import {
   Buildings,
   Flag,

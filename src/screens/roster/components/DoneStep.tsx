@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {ScreenScrollView} from '../../../components/ScreenScrollView';
+import {Button} from '../../../components/base/Button';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import type {ImportReport} from '../../../services/roster';
 import {ImportCounts} from './ImportCounts';
 

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {ErrorBanner} from '../../../components/ErrorBanner';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
-import {ScreenScrollView} from '../../../components/ScreenScrollView';
+import {Banner} from '../../../components/base/Banner';
+import {Button} from '../../../components/base/Button';
+import {ErrorBanner} from '../../../components/states/ErrorBanner';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import {
   CloudCross,
   DocumentText,

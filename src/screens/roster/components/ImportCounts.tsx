@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {HeroCard} from '../../../components/HeroCard';
-import {HeroCount} from '../../../components/HeroCount';
-import {IconDisc} from '../../../components/IconDisc';
+import {HeroCard} from '../../../components/base/HeroCard';
+import {HeroCount} from '../../../components/base/HeroCount';
+import {IconDisc} from '../../../components/base/IconDisc';
 import {Danger, Edit2, TickCircle, UserAdd} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import type {ImportReport} from '../../../services/roster';

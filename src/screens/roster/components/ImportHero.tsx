@@ -1,8 +1,8 @@
 import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {HeroCard} from '../../../components/HeroCard';
+import {AppText} from '../../../components/base/AppText';
+import {HeroCard} from '../../../components/base/HeroCard';
 
 const drawnColumns = [
   {field: 'name', isRequired: true, cellWidths: ['w-4/5', 'w-3/5', 'w-full']},

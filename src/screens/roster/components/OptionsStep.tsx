@@ -1,20 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {IconDisc} from '../../../components/IconDisc';
-import {ListRow} from '../../../components/ListRow';
-import {QueryContent} from '../../../components/QueryContent';
-import {RowGroup} from '../../../components/RowGroup';
-import {ScreenScrollView} from '../../../components/ScreenScrollView';
-import {SectionHeader} from '../../../components/SectionHeader';
-import {SkeletonRows} from '../../../components/Skeleton';
+import {AppText} from '../../../components/base/AppText';
+import {Banner} from '../../../components/base/Banner';
+import {Button} from '../../../components/base/Button';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {ListRow} from '../../../components/lists/ListRow';
+import {QueryContent} from '../../../components/states/QueryContent';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
+import {SectionHeader} from '../../../components/base/SectionHeader';
+import {SkeletonRows} from '../../../components/states/Skeleton';
 import {
   ClubSelectField,
   SchoolSelectField,
-} from '../../../components/StudentSelectFields';
+} from '../../../components/admin/StudentSelectFields';
 import {DocumentText} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import {usePreviewRoster, type RosterDraft} from '../../../hooks/useRoster';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/base/Banner';
 import {ArrowSwapHorizontal, Profile2User} from '../../../constants/icons';
 import type {ImportReport} from '../../../services/roster';
 

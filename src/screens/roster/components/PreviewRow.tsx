@@ -1,10 +1,10 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Avatar} from '../../../components/Avatar';
-import {IconDisc} from '../../../components/IconDisc';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {Avatar} from '../../../components/base/Avatar';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {Tag} from '../../../components/base/Tag';
 import {getClub} from '../../../constants/clubs';
 import {Danger} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';

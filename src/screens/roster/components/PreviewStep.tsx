@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {CardList} from '../../../components/CardList';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
-import {EmptyState} from '../../../components/EmptyState';
+import {Button} from '../../../components/base/Button';
+import {CardList} from '../../../components/lists/CardList';
+import {Chip} from '../../../components/base/Chip';
+import {ChipRow} from '../../../components/base/ChipRow';
+import {EmptyState} from '../../../components/states/EmptyState';
 import {Import} from '../../../constants/icons';
 import {useSchools} from '../../../hooks/useSchools';
 import type {ImportReport} from '../../../services/roster';

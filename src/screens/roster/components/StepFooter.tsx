@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {ErrorBanner} from '../../../components/ErrorBanner';
+import {ErrorBanner} from '../../../components/states/ErrorBanner';
 import {shadows} from '../../../constants/theme';
 import {useBottomInset} from '../../../hooks/useBottomInset';
 

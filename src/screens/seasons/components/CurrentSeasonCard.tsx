@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {HeroCard} from '../../../components/HeroCard';
-import {HeroCount} from '../../../components/HeroCount';
-import {Tag} from '../../../components/Tag';
+import {AppText} from '../../../components/base/AppText';
+import {Button} from '../../../components/base/Button';
+import {HeroCard} from '../../../components/base/HeroCard';
+import {HeroCount} from '../../../components/base/HeroCount';
+import {Tag} from '../../../components/base/Tag';
 import {Calendar, Cup, Export, Moon, Timer1} from '../../../constants/icons';
 import {useExportResults} from '../../../hooks/useSeasons';
 import type {Schemas} from '../../../services/apiTypes';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
-import {ExportResultsButton} from '../../../components/ExportResultsButton';
-import {IconDisc} from '../../../components/IconDisc';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
+import {Card} from '../../../components/base/Card';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {ExportResultsButton} from '../../../components/admin/ExportResultsButton';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {Cup} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import type {Schemas} from '../../../services/apiTypes';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {IconDisc} from '../../../components/IconDisc';
-import {ListRow} from '../../../components/ListRow';
+import {Banner} from '../../../components/base/Banner';
+import {Button} from '../../../components/base/Button';
+import {Card} from '../../../components/base/Card';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {ListRow} from '../../../components/lists/ListRow';
 import {CalendarAdd, Lock} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import {useIsOnline} from '../../../hooks/useIsOnline';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {IconDisc} from '../../../components/IconDisc';
-import {SegmentedControl} from '../../../components/SegmentedControl';
+import {AppText} from '../../../components/base/AppText';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {SegmentedControl} from '../../../components/base/SegmentedControl';
 import {Archive, Coin, People} from '../../../constants/icons';
 import {useStartNextSeason} from '../../../hooks/useSeasons';
 import {formatDate} from '../../../i18n/dates';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActivityIcon} from '../../../components/ActivityIcon';
-import {ListRow} from '../../../components/ListRow';
-import {Tag} from '../../../components/Tag';
+import {ActivityIcon} from '../../../components/activities/ActivityIcon';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Tag} from '../../../components/base/Tag';
 import {Clock, Coin} from '../../../constants/icons';
 import {getAwardRule} from '../../../domain/activityType';
 import type {LocalDate} from '../../../domain/localDate';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useDeleteSchool} from '../../../hooks/useSchools';
 import type {School} from '../../../services/schools';
 import {notifySuccess} from '../../../services/toast';

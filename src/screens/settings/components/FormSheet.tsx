@@ -2,9 +2,9 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useFormState, type Control, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FormErrorBanner} from '../../../components/FormErrorBanner';
-import {Sheet} from '../../../components/Sheet';
+import {Button} from '../../../components/base/Button';
+import {FormErrorBanner} from '../../../components/fields/FormErrorBanner';
+import {Sheet} from '../../../components/sheets/Sheet';
 
 type FormSheetProps<Values extends FieldValues, Output> = PropsWithChildren<{
   title: string;

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
+import {SectionHeader} from '../../../components/base/SectionHeader';
 import {Buildings, Calendar, Clock, Coin, Cup} from '../../../constants/icons';
 import {getTimeZoneLabel} from '../../../domain/timeZones';
 import type {Institution} from '../../../services/institution';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/base/Banner';
 import {Location} from '../../../constants/icons';
 import type {School} from '../../../services/schools';
 

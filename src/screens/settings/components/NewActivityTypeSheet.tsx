@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '../../../components/FormTextField';
+import {FormTextField} from '../../../components/fields/FormTextField';
 import {Coin, Refresh} from '../../../constants/icons';
 import {useCreateActivityType} from '../../../hooks/useActivityTypes';
 import {notifySuccess} from '../../../services/toast';

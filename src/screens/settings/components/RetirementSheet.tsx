@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import type {ActivityType} from '../../../domain/activityType';
 import {useUpdateActivityType} from '../../../hooks/useActivityTypes';
 import {notifySuccess} from '../../../services/toast';

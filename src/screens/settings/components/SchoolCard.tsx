@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {IconDisc} from '../../../components/IconDisc';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
+import {AppText} from '../../../components/base/AppText';
+import {Button} from '../../../components/base/Button';
+import {IconButton} from '../../../components/base/IconButton';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {Buildings, Edit2, SunFog, Trash} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import type {School} from '../../../services/schools';

@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {PropsWithChildren} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '../../../components/FormTextField';
+import {FormTextField} from '../../../components/fields/FormTextField';
 import {Buildings} from '../../../constants/icons';
 import {useSaveSchool} from '../../../hooks/useSchools';
 import type {School} from '../../../services/schools';

@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Lantern} from '../../../assets/Lantern';
-import {AppText} from '../../../components/AppText';
-import {HeroCard} from '../../../components/HeroCard';
-import {HeroFigure} from '../../../components/HeroFigure';
+import {AppText} from '../../../components/base/AppText';
+import {HeroCard} from '../../../components/base/HeroCard';
+import {HeroFigure} from '../../../components/base/HeroFigure';
 import {
   SeasonHeadline,
   type SeasonHeadlineProps,
-} from '../../../components/SeasonHeadline';
-import {SkeletonBlock, SkeletonRows} from '../../../components/Skeleton';
-import {Tag} from '../../../components/Tag';
+} from '../../../components/dashboard/SeasonHeadline';
+import {SkeletonBlock, SkeletonRows} from '../../../components/states/Skeleton';
+import {Tag} from '../../../components/base/Tag';
 import {addCalendarDays} from '../../../domain/localDate';
 import {formatDate} from '../../../i18n/dates';
 

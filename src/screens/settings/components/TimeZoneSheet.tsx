@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {
   formatUtcOffset,
   getTimeZoneLabel,

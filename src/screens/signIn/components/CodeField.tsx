@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {layoutDirections} from '../../../constants/theme';
 import {normalizeDigits} from '../../../domain/numberInput';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';

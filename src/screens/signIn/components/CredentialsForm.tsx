@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ErrorBanner} from '../../../components/ErrorBanner';
-import {FormTextField} from '../../../components/FormTextField';
+import {Button} from '../../../components/base/Button';
+import {ErrorBanner} from '../../../components/states/ErrorBanner';
+import {FormTextField} from '../../../components/fields/FormTextField';
 import {emailInputProps} from '../../../constants/emailInputProps';
 import {Lock, Sms} from '../../../constants/icons';
 import {useRequestCode, useSignIn} from '../../../hooks/useSignIn';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 
 export function FormHeading({title, prompt}: {title: string; prompt: string}) {
   return (

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Pressable} from 'react-native';
-import {OptionSheet} from '../../../components/OptionSheet';
-import {Tag} from '../../../components/Tag';
+import {OptionSheet} from '../../../components/sheets/OptionSheet';
+import {Tag} from '../../../components/base/Tag';
 import {Global} from '../../../constants/icons';
 import {useLanguageSelect} from '../../../hooks/useLanguageSelect';
 

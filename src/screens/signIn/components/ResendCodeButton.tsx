@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
+import {Button} from '../../../components/base/Button';
 import {useClock} from '../../../hooks/useClock';
 import {useRequestCode} from '../../../hooks/useSignIn';
 import {translateError} from '../../../i18n/errors';

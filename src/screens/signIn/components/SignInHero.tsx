@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Lantern} from '../../../assets/Lantern';
 import {NightSky} from '../../../assets/NightSky';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {LanguageButton} from './LanguageButton';
 
 /** The height that the form and the title need. The lantern takes what is left. */

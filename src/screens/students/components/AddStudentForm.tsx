@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {FormErrorBanner} from '../../../components/FormErrorBanner';
-import {UnsavedChangesGuard} from '../../../components/UnsavedChangesGuard';
+import {Button} from '../../../components/base/Button';
+import {FormErrorBanner} from '../../../components/fields/FormErrorBanner';
+import {UnsavedChangesGuard} from '../../../components/fields/UnsavedChangesGuard';
 import {useGoBackWhen} from '../../../hooks/useGoBackWhen';
 import {useCreateStudent} from '../../../hooks/useStudents';
 import type {School} from '../../../services/schools';

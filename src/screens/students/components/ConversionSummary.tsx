@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {getClub} from '../../../constants/clubs';
 import type {Schemas} from '../../../services/apiTypes';
-import {AmountPanel} from '../../../components/AmountPanel';
+import {AmountPanel} from '../../../components/coins/AmountPanel';
 
 type ConversionSummaryProps = {
   clubId: number;

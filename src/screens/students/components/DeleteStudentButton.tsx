@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {AppText} from '../../../components/base/AppText';
+import {Button} from '../../../components/base/Button';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {Trash} from '../../../constants/icons';
 import {useDeleteStudent, type CachedStudent} from '../../../hooks/useStudents';
 import {notifySuccess} from '../../../services/toast';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {FormErrorBanner} from '../../../components/FormErrorBanner';
-import {UnsavedChangesGuard} from '../../../components/UnsavedChangesGuard';
+import {Button} from '../../../components/base/Button';
+import {FormErrorBanner} from '../../../components/fields/FormErrorBanner';
+import {UnsavedChangesGuard} from '../../../components/fields/UnsavedChangesGuard';
 import {useGoBackWhen} from '../../../hooks/useGoBackWhen';
 import {useUpdateStudent, type CachedStudent} from '../../../hooks/useStudents';
 import {notifySuccess} from '../../../services/toast';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
+import {Button} from '../../../components/base/Button';
+import {EmptyState} from '../../../components/states/EmptyState';
 import {Add, Import, Profile2User} from '../../../constants/icons';
 
 export function NoStudentsState() {

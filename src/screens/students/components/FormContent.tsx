@@ -1,10 +1,10 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {CachedDataBanner} from '../../../components/CachedDataBanner';
-import {FormScrollView} from '../../../components/FormScrollView';
-import {QueryContent} from '../../../components/QueryContent';
-import {SkeletonBlock} from '../../../components/Skeleton';
+import {CachedDataBanner} from '../../../components/states/CachedDataBanner';
+import {FormScrollView} from '../../../components/layout/FormScrollView';
+import {QueryContent} from '../../../components/states/QueryContent';
+import {SkeletonBlock} from '../../../components/states/Skeleton';
 
 const fieldSkeletons = Array.from({length: 5}, (_, index) => (
   <View key={index} className="gap-2.5 pb-3">

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Share, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {HeroCard} from '../../../components/HeroCard';
-import {Sheet} from '../../../components/Sheet';
+import {AppText} from '../../../components/base/AppText';
+import {Button} from '../../../components/base/Button';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {HeroCard} from '../../../components/base/HeroCard';
+import {Sheet} from '../../../components/sheets/Sheet';
 import {Export} from '../../../constants/icons';
 import {useIssuePassword} from '../../../hooks/useStudents';
 import type {Student} from '../../../services/students';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {getClubName} from '../../../i18n/clubs';
 import type {ConfirmationRequest} from '../hooks/useStudentForm';
 import {ConversionSummary} from './ConversionSummary';

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
-import {FilterChip} from '../../../components/FilterChip';
+import {Chip} from '../../../components/base/Chip';
+import {ChipRow} from '../../../components/base/ChipRow';
+import {FilterChip} from '../../../components/fields/FilterChip';
 import {
   ClassFilterChip,
   ClubFilterChip,
   SchoolFilterChip,
-} from '../../../components/StudentFilterChips';
+} from '../../../components/admin/StudentFilterChips';
 import {useClassNames} from '../../../hooks/useStudents';
 import type {School} from '../../../services/schools';
 

@@ -1,14 +1,14 @@
 import {useController, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FormTextField} from '../../../components/FormTextField';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
+import {FormTextField} from '../../../components/fields/FormTextField';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {
   ClubSelectField,
   SchoolSelectField,
-} from '../../../components/StudentSelectFields';
-import {Toggle} from '../../../components/Toggle';
+} from '../../../components/admin/StudentSelectFields';
+import {Toggle} from '../../../components/base/Toggle';
 import {emailInputProps} from '../../../constants/emailInputProps';
 import {Profile, Sms, Teacher} from '../../../constants/icons';
 import {useSchools} from '../../../hooks/useSchools';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/IconButton';
-import {ScreenHeader} from '../../../components/ScreenHeader';
-import {SettingsButton} from '../../../components/SettingsButton';
+import {IconButton} from '../../../components/base/IconButton';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {SettingsButton} from '../../../components/admin/SettingsButton';
 import {Add, Import} from '../../../constants/icons';
 import {useSession} from '../../../hooks/useSession';
 import type {School} from '../../../services/schools';

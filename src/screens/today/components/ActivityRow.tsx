@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {ActivityIcon} from '../../../components/ActivityIcon';
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {ProgressBar} from '../../../components/ProgressBar';
-import {Tag} from '../../../components/Tag';
+import {ActivityIcon} from '../../../components/activities/ActivityIcon';
+import {AppText} from '../../../components/base/AppText';
+import {Icon} from '../../../components/base/Icon';
+import {ProgressBar} from '../../../components/base/ProgressBar';
+import {Tag} from '../../../components/base/Tag';
 import {Add, Lock} from '../../../constants/icons';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {getActivityName} from '../../../i18n/activities';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../../components/Banner';
-import {SectionHeader} from '../../../components/SectionHeader';
-import {SegmentedControl} from '../../../components/SegmentedControl';
+import {Banner} from '../../../components/base/Banner';
+import {SectionHeader} from '../../../components/base/SectionHeader';
+import {SegmentedControl} from '../../../components/base/SegmentedControl';
 import {Moon} from '../../../constants/icons';
 import {addCalendarDays, type LocalDate} from '../../../domain/localDate';
 import {

@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../../components/Button';
-import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
+import {Button} from '../../../components/base/Button';
+import {FormTextField} from '../../../components/fields/FormTextField';
+import {Sheet} from '../../../components/sheets/Sheet';
 import {MAX_NOTE_LENGTH} from '../../../domain/activityLog';
 import {getActivityName} from '../../../i18n/activities';
 import {logActivity} from '../logActions';

@@ -1,6 +1,6 @@
 import {Fragment, useState} from 'react';
 
-import {RowGroup} from '../../../components/RowGroup';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {isAvailableOn, type ActivityType} from '../../../domain/activityType';
 import {
   addCalendarDays,

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 
-import {ActivityIcon} from '../../../components/ActivityIcon';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
+import {ActivityIcon} from '../../../components/activities/ActivityIcon';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
 import type {LocalDate} from '../../../domain/localDate';
 import {listDayRecords, sumLogs} from '../../../domain/monthRecord';
 import {PRAYERS} from '../../../domain/prayerTimes';

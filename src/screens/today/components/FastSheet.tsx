@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useToday} from '../../../hooks/useToday';
 import {logActivity} from '../logActions';
 import type {LogSheetProps} from '../types';

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 
 const DURATION_MS = 1000;
 const RISE_DISTANCE = 36;

@@ -2,8 +2,8 @@ import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {RejectionNotice} from '../../../components/RejectionNotice';
+import {AppText} from '../../../components/base/AppText';
+import {RejectionNotice} from '../../../components/activities/RejectionNotice';
 import {getActivityName} from '../../../i18n/activities';
 import {useChecklistItem} from '../hooks/useChecklistItem';
 import type {LogTarget} from '../types';

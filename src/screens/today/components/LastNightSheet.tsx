@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../../components/Button';
-import {Sheet} from '../../../components/Sheet';
+import {Button} from '../../../components/base/Button';
+import {Sheet} from '../../../components/sheets/Sheet';
 import {addCalendarDays, type LocalDate} from '../../../domain/localDate';
 import {getActivityName} from '../../../i18n/activities';
 import {useChecklistItem} from '../hooks/useChecklistItem';

@@ -3,10 +3,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '../../../components/Button';
-import {Chip} from '../../../components/Chip';
-import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
+import {Button} from '../../../components/base/Button';
+import {Chip} from '../../../components/base/Chip';
+import {FormTextField} from '../../../components/fields/FormTextField';
+import {Sheet} from '../../../components/sheets/Sheet';
 import {Book1} from '../../../constants/icons';
 import {calculateCoinAward} from '../../../domain/coinAward';
 import {parseWholeNumber} from '../../../domain/numberInput';

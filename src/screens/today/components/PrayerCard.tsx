@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {Card} from '../../../components/Card';
+import {Card} from '../../../components/base/Card';
 import {usePrayerTimes} from '../../../hooks/usePrayerTimes';
 import type {ChecklistItemProps, PrayerType} from '../types';
 import {ItemNotices} from './ItemNotices';

@@ -2,8 +2,8 @@ import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
+import {AppText} from '../../../components/base/AppText';
+import {Icon} from '../../../components/base/Icon';
 import {getActivityIcon} from '../../../constants/activityIcons';
 import {Clock, Coin, type IconGlyph} from '../../../constants/icons';
 import type {ChecklistItem} from '../../../domain/checklist';

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 
-import {AppText} from '../../../components/AppText';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {LogEntryRow} from '../../../components/LogEntryRow';
-import {Sheet} from '../../../components/Sheet';
+import {AppText} from '../../../components/base/AppText';
+import {Banner} from '../../../components/base/Banner';
+import {Button} from '../../../components/base/Button';
+import {LogEntryRow} from '../../../components/activities/LogEntryRow';
+import {Sheet} from '../../../components/sheets/Sheet';
 import {formatDate} from '../../../i18n/dates';
 import {
   selectActivityTypes,

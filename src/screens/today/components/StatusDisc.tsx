@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 
-import {Icon} from '../../../components/Icon';
+import {Icon} from '../../../components/base/Icon';
 import {TickCircle} from '../../../constants/icons';
 import type {ChecklistItem} from '../../../domain/checklist';
 import {useLastChange} from '../hooks/useLastChange';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 
-import {Tag} from '../../../components/Tag';
+import {Tag} from '../../../components/base/Tag';
 import {Flash} from '../../../constants/icons';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useStreak} from '../../../hooks/useStreak';

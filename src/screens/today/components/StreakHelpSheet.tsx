@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {IconDisc} from '../../../components/IconDisc';
-import {Sheet} from '../../../components/Sheet';
+import {AppText} from '../../../components/base/AppText';
+import {Button} from '../../../components/base/Button';
+import {IconDisc} from '../../../components/base/IconDisc';
+import {Sheet} from '../../../components/sheets/Sheet';
 import {Calendar, Flash, Lovely} from '../../../constants/icons';
 import {discColors} from '../../../constants/theme';
 import {STREAK_LOG_COUNT} from '../../../domain/streak';

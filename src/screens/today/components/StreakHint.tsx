@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {countLogsByDate} from '../../../domain/activityLog';
 import type {LocalDate} from '../../../domain/localDate';
 import {STREAK_LOG_COUNT} from '../../../domain/streak';

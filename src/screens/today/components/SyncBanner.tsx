@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/base/Banner';
 import {CloudCross} from '../../../constants/icons';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {ApiError} from '../../../services/ApiError';

@@ -1,4 +1,4 @@
-import {StudentDashboard} from '../../../components/StudentDashboard';
+import {StudentDashboard} from '../../../components/dashboard/StudentDashboard';
 import {countDaysBetween, type LocalDate} from '../../../domain/localDate';
 import type {Season} from '../../../domain/studentData';
 import {useStreak} from '../../../hooks/useStreak';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {ScreenHeader} from '../../../components/ScreenHeader';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import type {LocalDate} from '../../../domain/localDate';
 import {getFirstName} from '../../../domain/names';
 import {useSession} from '../../../hooks/useSession';

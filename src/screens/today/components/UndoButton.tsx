@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
+import {AppText} from '../../../components/base/AppText';
 import {canUndoLog, type ActivityLog} from '../../../domain/activityLog';
 import {useClock} from '../../../hooks/useClock';
 import {undoActivity} from '../logActions';

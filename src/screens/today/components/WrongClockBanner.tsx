@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/base/Banner';
 import {Clock} from '../../../constants/icons';
 import {getCorrectedDate} from '../../../domain/deviceClock';
 import {useClock} from '../../../hooks/useClock';
