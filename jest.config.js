@@ -33,5 +33,7 @@ const createProject = platform => ({
 module.exports = {
   globalSetup: '<rootDir>/test/support/compileNativeStyles.js',
   testTimeout: 120_000,
+  // Each screen test file loads the whole app, and a worker's memory grows with every file.
+  workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map(createProject),
 };

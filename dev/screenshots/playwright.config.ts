@@ -15,5 +15,11 @@ export default defineConfig(
     databaseCommand: `python -m dev.cli prepare-database ${resetOption} && python -m dev.cli seed`,
     outputDirectory,
   }),
-  {testDir: 'scenes', testMatch: '*.ts', use: {screenshot: 'off'}},
+  {
+    testDir: 'scenes',
+    testMatch: '*.ts',
+    fullyParallel: true,
+    workers: '75%',
+    use: {screenshot: 'off'},
+  },
 );

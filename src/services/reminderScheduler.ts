@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {selectRemindersToSchedule} from '../domain/reminders';
 import type {LocalNotification, PushService} from '../platform/PushService';
 
-const STORAGE_KEY = 'reminderPlan';
+const STORAGE_KEY = 'qandil.reminderPlan';
 
 /**
  * The translated reminders of a whole season. The plan is stored so that a

@@ -14,7 +14,7 @@ import {signOut, startSession} from '../../src/store/accountStore';
 import {useSettingsStore} from '../../src/store/settingsStore';
 
 /** 15:00 local time on day 12 of a Ramadan that starts on 2027-02-08. */
-export const TEST_NOW = new Date(2027, 1, 19, 15);
+const TEST_NOW = new Date(2027, 1, 19, 15);
 
 beforeEach(async () => {
   jest.useFakeTimers({now: TEST_NOW});

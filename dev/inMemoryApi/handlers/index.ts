@@ -3,10 +3,7 @@ import {createAccountState, accountHandlers} from './account';
 import {createAssessmentsState, assessmentsHandlers} from './assessments';
 import {createLeaderboardState, leaderboardHandlers} from './leaderboard';
 import {createMarketState, marketHandlers} from './market';
-import {
-  createPrayerSettingsState,
-  prayerSettingsHandlers,
-} from './prayerSettings';
+import {prayerSettingsHandlers} from './prayerSettings';
 import {createProgressState, progressHandlers} from './progress';
 import {createSeasonsState, seasonsHandlers} from './seasons';
 import {createSettingsState, settingsHandlers} from './settings';
@@ -19,7 +16,6 @@ export function createApiState() {
     assessments: createAssessmentsState(),
     leaderboard: createLeaderboardState(),
     market: createMarketState(),
-    prayerSettings: createPrayerSettingsState(),
     progress: createProgressState(),
     seasons: createSeasonsState(),
     settings: createSettingsState(),

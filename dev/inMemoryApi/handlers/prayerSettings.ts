@@ -2,10 +2,6 @@ import {toLocalDate} from '../../../src/domain/localDate';
 import {refuseRequest} from '../refuseRequest';
 import type {ApiState, Handlers} from '../types';
 
-export function createPrayerSettingsState() {
-  return {};
-}
-
 const KOLKATA_OFFSET_MINUTES = 330;
 
 function getSchool(state: ApiState, schoolId: string) {

@@ -139,6 +139,17 @@ defineScreenScenes('schools', {
   prepare: addEmptySchool,
   open: openFromSettings(t => [t('settings.schools.title')]),
 });
+defineScene('schools-add', {
+  login,
+  open: async context => {
+    await openFromSettings(t => [
+      t('settings.schools.title'),
+      t('settings.schools.add'),
+    ])(context);
+    await context.page.getByRole('textbox').fill('Al-Noor Primary School');
+  },
+});
+
 defineScene('schools-edit', {
   login,
   open: openFromSettings(t => [
@@ -191,4 +202,10 @@ defineScene('activity-types-retire', {
     'Tahajjud',
     t('settings.activityTypes.retire'),
   ]),
+});
+
+defineScene('activity-types-restore', {
+  login,
+  prepare: addCustomTypes,
+  open: openFromSettings(t => [t('settings.activityTypes.title'), 'Duha']),
 });

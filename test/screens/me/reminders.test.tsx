@@ -192,6 +192,14 @@ it('explains why prayer reminders are unavailable without coordinates', async ()
   ).toBeOnTheScreen();
 });
 
+it('says so when the location has no prayer times today', async () => {
+  api.state.sync.prayerSettings = buildPrayerSettings({latitude: 85});
+  await openMe();
+  expect(
+    screen.getByText(/Prayer times can't be worked out/),
+  ).toBeOnTheScreen();
+});
+
 it('offers the alarm settings when exact alarms are not permitted', async () => {
   pushService.areExactAlarmsPermitted = false;
   await enableDailyReminder();

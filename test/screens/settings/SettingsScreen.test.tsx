@@ -102,6 +102,17 @@ describe('schools', () => {
     await pressButton('Save');
   }
 
+  it('discards a typed name only on Cancel', async () => {
+    await openSettings(/^Schools/);
+    await pressButton('Add school');
+    await enterText('School name', 'East Annex');
+    expect(screen.queryByRole('button', {name: 'Close'})).toBeNull();
+
+    await pressButton('Cancel');
+
+    expect(screen.queryByLabelText('School name')).toBeNull();
+  });
+
   it('lists an added school', async () => {
     await openSettings(/^Schools/);
 
