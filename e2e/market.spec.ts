@@ -1,3 +1,4 @@
+import {ar} from '../translations/ar';
 import {expect, test} from './support/fixtures';
 import {
   ACTIVITIES_WORTH_100_COINS,
@@ -65,4 +66,24 @@ test('Exchange is disabled offline, also after a restart', async ({
   await expect(
     page.getByRole('button', {name: 'Exchange', exact: true}),
   ).toBeDisabled();
+});
+
+test('Confirm is reachable in Arabic at 200% text on a small phone', async ({
+  phone,
+  page,
+}) => {
+  await phone.openTab('Me');
+  await phone.pressButton(/^Language/);
+  await page.getByRole('radio', {name: 'العربية'}).click();
+  await page.setViewportSize({width: 320, height: 640});
+  await page.goto('/?fontScale=2');
+  await phone.openTab(ar.common.tabs.Market);
+  await phone.pressButton(ar.market.exchange);
+  await phone.pressButton('100');
+
+  await phone.pressButton(ar.market.confirm);
+
+  await expect(
+    page.getByRole('dialog', {name: ar.market.exchangeComplete}),
+  ).toBeVisible();
 });

@@ -33,7 +33,7 @@ export function Chip({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-11 min-w-11 justify-center',
+        'min-w-11 py-1',
         isDisabled
           ? 'opacity-40 active:opacity-40'
           : 'opacity-100 active:opacity-60',

@@ -30,7 +30,9 @@ export function CalculationFields({control}: CalculationFieldsProps) {
         icon={Location}
         label={t('prayerTimes.coordinates')}
         hint={t('prayerTimes.coordinatesHint')}
-        placeholder={EXAMPLE_COORDINATES}
+        placeholder={t('prayerTimes.coordinatesPlaceholder', {
+          example: EXAMPLE_COORDINATES,
+        })}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         maxLength={100}
