@@ -2,7 +2,8 @@ const path = require('path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
-const {API_PORT = 8000, PREVIEW_PORT = 8141} = process.env;
+const {API_PORT = 8000, PREVIEW_PORT = 8141, NODE_ENV} = process.env;
+const isDevelopment = NODE_ENV !== 'production';
 const projectRoot = path.resolve(__dirname, '../..');
 const transpiledPackages = [
   '@gorhom/bottom-sheet',
@@ -21,7 +22,9 @@ const transpiledPaths = [
 ];
 
 module.exports = {
-  mode: 'development',
+  mode: isDevelopment ? 'development' : 'production',
+  optimization: {minimize: false},
+  performance: false,
   context: projectRoot,
   devtool: false,
   entry: './dev/preview/index.tsx',
@@ -76,7 +79,7 @@ module.exports = {
   },
   plugins: [
     new HtmlWebpackPlugin({template: './dev/preview/index.html'}),
-    new webpack.DefinePlugin({__DEV__: 'true'}),
+    new webpack.DefinePlugin({__DEV__: isDevelopment}),
   ],
   devServer: {
     host: '127.0.0.1',
