@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {parseEnv} from 'node:util';
-import {pythonBinDirectory} from './paths';
+import {pythonBinDirectory, serverDirectory} from './paths';
 
 /** The addresses of one local set of processes: database, API, SMTP sink and browser preview. */
 export interface StackSettings {
@@ -20,7 +20,9 @@ export function createStackEnvironment(
   stack: StackSettings,
 ): Record<string, string> {
   return {
-    ...parseEnv(fs.readFileSync(path.join(__dirname, 'server.env'), 'utf8')),
+    ...parseEnv(
+      fs.readFileSync(path.join(serverDirectory, 'dev/server.env'), 'utf8'),
+    ),
     PATH: `${pythonBinDirectory}${path.delimiter}${process.env.PATH}`,
     PYTHONUNBUFFERED: '1',
     API_PORT: String(stack.apiPort),

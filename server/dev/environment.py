@@ -1,11 +1,12 @@
 """Environment variables of a server that is not in production."""
 
+from pathlib import Path
+
+# The Node tools read the same file.
+SETTINGS_PATH = Path(__file__).with_name("server.env")
+
 
 def build_environment(database_url: str, smtp_port: int = 1025) -> dict[str, str]:
-    return {
-        "DATABASE_URL": database_url,
-        "JWT_SECRET_KEY": "development-only-key-that-protects-nothing",
-        "MAIL_SERVER": "127.0.0.1",
-        "MAIL_PORT": str(smtp_port),
-        "MAIL_DEFAULT_SENDER": "Qandil <no-reply@example.org>",
-    }
+    lines = SETTINGS_PATH.read_text().splitlines()
+    settings = dict(line.split("=", 1) for line in lines if line and not line.startswith("#"))
+    return {**settings, "DATABASE_URL": database_url, "MAIL_PORT": str(smtp_port)}
