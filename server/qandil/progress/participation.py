@@ -25,8 +25,9 @@ def list_daily_participation(
 ) -> list[ParticipationSchema]:
     """Return one entry for each day of `season` up to `today`."""
     is_selected = match_active_students(institution_id, filters)
+    # In the column order of the index, DISTINCT needs neither a sort nor a hash table.
     student_days = (
-        select(ActivityLog.activity_date, ActivityLog.student_id)
+        select(ActivityLog.student_id, ActivityLog.activity_date)
         .where(ActivityLog.season_id == season.id, ActivityLog.is_counted)
         .distinct()
         .subquery()
