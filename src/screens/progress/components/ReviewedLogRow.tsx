@@ -31,7 +31,7 @@ export function ReviewedLogRow({log, onVoid}: ReviewedLogRowProps) {
       accessibilityLabel={t('progress.void.actionLabel', {activity})}
       isDisabled={!isOnline}
       onPress={() => onVoid(log)}
-      className="-mx-2.5"
+      className="-mx-2.5 -mt-1"
     />
   );
   return (

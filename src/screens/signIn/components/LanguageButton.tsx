@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {Tag} from '../../../components/base/Tag';
 import {Global} from '../../../constants/icons';
@@ -15,7 +15,9 @@ export function LanguageButton() {
         aria-label={languageSelect.title}
         onPress={() => setIsOpen(true)}
         className="min-h-11 justify-center active:opacity-60">
-        <Tag tone="hero" icon={Global} label={languageSelect.title} />
+        <View className="rounded-2xl bg-heroMiddle">
+          <Tag tone="hero" icon={Global} label={languageSelect.title} />
+        </View>
       </Pressable>
       {isOpen && (
         <OptionSheet {...languageSelect} onClose={() => setIsOpen(false)} />

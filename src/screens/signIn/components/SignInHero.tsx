@@ -7,7 +7,7 @@ import {AppText} from '../../../components/base/AppText';
 import {LanguageButton} from './LanguageButton';
 
 /** The height that the form and the title need. The lantern takes what is left. */
-const RESERVED_HEIGHT = 590;
+const RESERVED_HEIGHT = 635;
 
 export function SignInHero() {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ export function SignInHero() {
         />
       </View>
       <Lantern size={lanternSize} cordLength={top + lanternSize * 0.45} />
-      <View className="max-h-6 grow" />
+      <View className="max-h-12 grow" />
       <AppText
         role="heading"
         variant="display"
