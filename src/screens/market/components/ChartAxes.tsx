@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
+import {layoutDirections} from '../../../constants/theme';
 import {FIXED_BAR_FONT_SCALE} from '../../../constants/typography';
 import {listRateAxisLabels, listTimeAxisValues} from '../../../domain/rates';
 import {formatDate} from '../../../i18n/dates';
@@ -25,8 +26,9 @@ export function ChartAxes({
   children,
 }: PropsWithChildren<{coin: Schemas['ClubRate']}>) {
   const rateLabels = listRateAxisLabels(coin);
+  // SVG is not mirrored in a right-to-left layout, so its labels must not be either.
   return (
-    <View className="flex-row gap-1" style={styles.leftToRight}>
+    <View className="flex-row gap-1" style={layoutDirections.ltr}>
       <View className="justify-between pb-[22px]">
         <AxisLabels labels={rateLabels} />
       </View>
@@ -54,7 +56,5 @@ export function ChartAxes({
 }
 
 const styles = StyleSheet.create({
-  // SVG is not mirrored in a right-to-left layout, so its labels must not be either.
-  leftToRight: {direction: 'ltr'},
   grid: {padding: CHART_INSET},
 });
